@@ -1,0 +1,8 @@
+module.exports = function createBabelConfig(api) {
+  api.cache(true);
+  return {
+    presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+    // Embeds the SQLite migrations in the bundle.
+    plugins: [['inline-import', { extensions: ['.sql'] }]],
+  };
+};
