@@ -1,0 +1,5 @@
+export * from './points';
+export * from './polygons';
+export * from './rooms';
+export * from './sharedWalls';
+export * from './spans';
