@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+export const errorSchema = z.object({ code: z.string(), message: z.string() }).meta({ id: 'ErrorResponse' });
+
+/** An error that the client receives as `{ code, message }`. `code` is stable; `message` is for developers. */
+export class HttpError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly retryAfterSeconds?: number,
+  ) {
+    super(message);
+  }
+}
+
+export function describeIssues(error: z.ZodError): string {
+  return error.issues
+    .slice(0, 5)
+    .map((issue) => `${issue.path.join('.') || 'input'}: ${issue.message}`)
+    .join('; ');
+}

@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+export const geocodeResultSchema = z
+  .object({
+    label: z.string(),
+    lat: z.number(),
+    lon: z.number(),
+    countryCode: z.string().nullable().meta({ description: 'ISO 3166-1 alpha-2.' }),
+  })
+  .meta({ id: 'GeocodeResult' });
+
+export type GeocodeResult = z.output<typeof geocodeResultSchema>;

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import {
+  amountSchema,
+  currencySchema,
+  dateSchema,
+  defineNullable,
+  defineText,
+  fileUrlSchema,
+  idSchema,
+  titleSchema,
+} from '../../../http/fields.js';
+import { baseRecordSchema } from './common.js';
+
+export const documentSchema = baseRecordSchema
+  .extend({
+    roomId: defineNullable(idSchema),
+    applianceId: defineNullable(idSchema),
+    title: titleSchema,
+    kind: z.enum(['receipt', 'manual', 'contract', 'other']),
+    fileUrl: fileUrlSchema,
+    fileName: defineText(255).min(1),
+    mimeType: titleSchema,
+    amount: defineNullable(amountSchema),
+    currency: currencySchema,
+    date: defineNullable(dateSchema),
+  })
+  .meta({ id: 'Document' });
