@@ -1,16 +1,51 @@
 import { z } from 'zod';
 
-import { defineNullable, fileUrlSchema, idSchema, noteSchema, timestampSchema } from '../../../http/fields.js';
+import {
+  defineNullable,
+  emailSchema,
+  fileUrlSchema,
+  idSchema,
+  noteSchema,
+  timestampSchema,
+  titleSchema,
+} from '../../../http/fields.js';
 import { baseRecordSchema } from './common.js';
 import { MAX_ROOMS_PER_HOME } from './room.js';
 
 const MAX_PHOTOS_PER_REQUEST = 50;
+const MAX_PHOTOS_PER_ROOM = 500;
+
+export const fixCategorySchema = z.enum(['plumbing', 'electrical', 'heating', 'roof', 'other']);
+export const serviceTypeSchema = z.enum(['trades', 'cleaning', 'movers']);
+
+/** Everything that the resident chose to share. */
+export const fixPayloadSchema = z.object({
+  category: fixCategorySchema,
+  serviceType: serviceTypeSchema,
+  description: noteSchema,
+  photoUrls: z.array(fileUrlSchema).max(MAX_PHOTOS_PER_REQUEST),
+  rooms: z
+    .array(
+      z.object({
+        id: idSchema,
+        name: titleSchema,
+        widthM: z.number().positive(),
+        lengthM: z.number().positive(),
+        photoUrls: z.array(fileUrlSchema).max(MAX_PHOTOS_PER_ROOM),
+      }),
+    )
+    .max(MAX_ROOMS_PER_HOME),
+  address: noteSchema.optional(),
+  email: emailSchema.optional(),
+});
+
+export type FixPayload = z.output<typeof fixPayloadSchema>;
 
 export const fixRequestSchema = baseRecordSchema
   .extend({
     roomId: defineNullable(idSchema),
-    category: defineNullable(z.enum(['plumbing', 'electrical', 'heating', 'roof', 'other'])),
-    serviceType: defineNullable(z.enum(['trades', 'cleaning', 'movers'])),
+    category: defineNullable(fixCategorySchema),
+    serviceType: defineNullable(serviceTypeSchema),
     description: noteSchema,
     photoUrls: z.array(fileUrlSchema).max(MAX_PHOTOS_PER_REQUEST),
     sharedRoomIds: z.array(idSchema).max(MAX_ROOMS_PER_HOME),
@@ -20,5 +55,8 @@ export const fixRequestSchema = baseRecordSchema
     isEmailShared: z.boolean().default(false),
     scheduledAt: defineNullable(timestampSchema),
     createdAt: timestampSchema,
+    sentAt: defineNullable(timestampSchema),
+    sentPayload: defineNullable(fixPayloadSchema),
+    accessEndedAt: defineNullable(timestampSchema),
   })
   .meta({ id: 'FixRequest' });
