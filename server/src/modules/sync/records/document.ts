@@ -8,6 +8,7 @@ import {
   defineText,
   fileUrlSchema,
   idSchema,
+  timestampSchema,
   titleSchema,
 } from '../../../http/fields.js';
 import { baseRecordSchema } from './common.js';
@@ -24,5 +25,6 @@ export const documentSchema = baseRecordSchema
     amount: defineNullable(amountSchema),
     currency: currencySchema,
     date: defineNullable(dateSchema),
+    createdAt: defineNullable(timestampSchema),
   })
   .meta({ id: 'Document' });
