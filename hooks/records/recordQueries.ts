@@ -1,0 +1,37 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+
+import type { HomeDatabase } from '@/db/homeDatabase';
+import type { RecordType } from '@/types/records';
+
+/** SQLite needs no network, and its results stay valid until a write invalidates them. */
+export const LOCAL_QUERY_OPTIONS = { networkMode: 'always', staleTime: Infinity, retry: false } as const;
+
+/** A query whose key starts with this one is refetched after every write or pull of `type`. */
+export function getRecordsKey(database: HomeDatabase, type: RecordType): QueryKey {
+  return ['records', database.name, type];
+}
+
+export function getPendingIdsKey(database: HomeDatabase): QueryKey {
+  return ['records', database.name, 'pendingIds'];
+}
+
+/** Keeps the record queries of `database` current. The returned function stops that and drops their cached results. */
+export function subscribeToRecordChanges(database: HomeDatabase, queryClient: QueryClient): () => void {
+  async function refetchQueries(queryKey: QueryKey): Promise<void> {
+    // Invalidation alone would reuse a first fetch that began before the write.
+    await queryClient.cancelQueries({ queryKey });
+    await queryClient.invalidateQueries({ queryKey });
+  }
+
+  const unsubscribe = database.subscribe(({ types }) => {
+    void refetchQueries(getPendingIdsKey(database));
+    // Deleting or restoring a room changes what "Whole home" contains, for every type.
+    if (types.has('room')) void refetchQueries(['records', database.name]);
+    else types.forEach((type) => void refetchQueries(getRecordsKey(database, type)));
+  });
+
+  return () => {
+    unsubscribe();
+    queryClient.removeQueries({ queryKey: ['records', database.name] });
+  };
+}
