@@ -24,6 +24,8 @@ export interface Placement extends Point {
 
 export type PlacedRoom = RoomShape & Placement;
 
+export const WALL_THICKNESS_M = 0.14;
+
 export interface Wall extends Segment {
   /** The `wallIndex` of the openings in this wall. */
   index: number;
