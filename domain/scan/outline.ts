@@ -1,0 +1,156 @@
+import polygonClipping from 'polygon-clipping';
+
+import {
+  getBounds,
+  getCrossProduct,
+  getDirectionDegrees,
+  getDistance,
+  getDistanceToBoundary,
+  getMidpoint,
+  getPolygonArea,
+  getPolygonEdges,
+  isPointInPolygon,
+  rotatePoint,
+  subtractPoints,
+  type Placement,
+  type Point,
+  type Polygon,
+  type Segment,
+} from '@/domain/geometry';
+
+const DUPLICATE_CORNER_DISTANCE_M = 0.002;
+const WALL_JOINT_DISTANCE_M = 0.05;
+const WALL_TOLERANCE_M = 0.2;
+/** The share of the floor area that one connected piece must have to be the outline. */
+const MAIN_FLOOR_SHARE = 0.9;
+const MILLIMETRES_PER_METRE = 1000;
+
+export interface BoundingRectangle extends Placement {
+  widthM: number;
+  lengthM: number;
+}
+
+/** Positive on one side of the line through the segment, negative on the other. */
+function getSide({ start, end }: Segment, point: Point): number {
+  return getCrossProduct(subtractPoints(end, start), subtractPoints(point, start));
+}
+
+/** Segments that only touch do not cross. */
+export function doSegmentsCross(first: Segment, second: Segment): boolean {
+  return (
+    getSide(first, second.start) * getSide(first, second.end) < 0 &&
+    getSide(second, first.start) * getSide(second, first.end) < 0
+  );
+}
+
+export function hasCrossingEdges(polygon: Polygon): boolean {
+  const edges = getPolygonEdges(polygon);
+  return edges.some((edge, index) => edges.slice(index + 1).some((other) => doSegmentsCross(edge, other)));
+}
+
+function removeDuplicateCorners(polygon: Polygon, minimumDistanceM: number): Point[] {
+  return getPolygonEdges(polygon)
+    .filter(({ start, end }) => getDistance(start, end) >= minimumDistanceM)
+    .map(({ start }) => start);
+}
+
+/** The pieces of the union, largest first, without holes. Integer coordinates keep polygon-clipping stable. */
+function unitePolygons(polygons: Polygon[]): Point[][] {
+  const rings = polygons.map((polygon) => [
+    polygon.map(({ x, y }): [number, number] => [
+      Math.round(x * MILLIMETRES_PER_METRE),
+      Math.round(y * MILLIMETRES_PER_METRE),
+    ]),
+  ]);
+  return polygonClipping
+    .union(rings)
+    .map(([ring = []]) =>
+      ring.slice(1).map(([x, y]) => ({ x: x / MILLIMETRES_PER_METRE, y: y / MILLIMETRES_PER_METRE })),
+    )
+    .sort((first, second) => getPolygonArea(second) - getPolygonArea(first));
+}
+
+/** One simple polygon for the floors of a capture, or null when they do not form one. */
+export function mergeFloorPolygons(floors: Polygon[]): Polygon | null {
+  const polygons = floors
+    .map((floor) => removeDuplicateCorners(floor, DUPLICATE_CORNER_DISTANCE_M))
+    .filter((polygon) => polygon.length >= 3);
+  const pieces = polygons.length > 1 || polygons.some(hasCrossingEdges) ? unitePolygons(polygons) : polygons;
+  const totalAreaM2 = pieces.reduce((sum, piece) => sum + getPolygonArea(piece), 0);
+  const [largest] = pieces;
+  return largest && getPolygonArea(largest) > totalAreaM2 * MAIN_FLOOR_SHARE ? largest : null;
+}
+
+function getHalfHull(sortedPoints: Point[]): Point[] {
+  const hull: Point[] = [];
+  const isConvexTurn = (point: Point): boolean => {
+    const [start, end] = hull.slice(-2);
+    return !start || !end || getSide({ start, end }, point) > 0;
+  };
+  for (const point of sortedPoints) {
+    while (!isConvexTurn(point)) hull.pop();
+    hull.push(point);
+  }
+  return hull.slice(0, -1);
+}
+
+/** Andrew's monotone chain. */
+function getConvexHull(points: readonly Point[]): Point[] {
+  const sortedPoints = [...points].sort((first, second) => first.x - second.x || first.y - second.y);
+  return [...getHalfHull(sortedPoints), ...getHalfHull([...sortedPoints].reverse())];
+}
+
+/** Follows the walls from end to nearest end, until the first corner is nearer than any unused wall. */
+function chainWalls(walls: readonly Segment[]): Point[] {
+  const [firstWall, ...otherWalls] = [...walls].sort(
+    (first, second) => getDistance(second.start, second.end) - getDistance(first.start, first.end),
+  );
+  if (!firstWall) return [];
+
+  const unusedWalls = new Set(otherWalls);
+  const corners = [firstWall.start, firstWall.end];
+  let lastCorner = firstWall.end;
+  for (;;) {
+    const [next] = [...unusedWalls]
+      .flatMap((wall) => [
+        { wall, start: wall.start, end: wall.end, gapM: getDistance(lastCorner, wall.start) },
+        { wall, start: wall.end, end: wall.start, gapM: getDistance(lastCorner, wall.end) },
+      ])
+      .sort((first, second) => first.gapM - second.gapM);
+    if (!next || getDistance(lastCorner, firstWall.start) <= Math.max(next.gapM, WALL_JOINT_DISTANCE_M)) break;
+    unusedWalls.delete(next.wall);
+    corners.push(next.start, next.end);
+    lastCorner = next.end;
+  }
+  return removeDuplicateCorners(corners, WALL_JOINT_DISTANCE_M);
+}
+
+/** For a capture without a floor: the loop of its walls, or their convex hull when no loop encloses them all. */
+export function traceOutline(walls: readonly Segment[]): Polygon {
+  const loop = chainWalls(walls);
+  const enclosesWalls = walls
+    .map(({ start, end }) => getMidpoint(start, end))
+    .every((point) => isPointInPolygon(point, loop) || getDistanceToBoundary(point, loop) < WALL_TOLERANCE_M);
+  if (loop.length >= 3 && enclosesWalls && !hasCrossingEdges(loop)) return loop;
+
+  const hull = getConvexHull(walls.flatMap(({ start, end }) => [start, end]));
+  return removeDuplicateCorners(hull, DUPLICATE_CORNER_DISTANCE_M);
+}
+
+/** The rectangle around the points whose x axis has the given rotation. */
+export function getAlignedRectangle(points: readonly Point[], rotationDeg: number): BoundingRectangle {
+  const { minX, minY, maxX, maxY } = getBounds(points.map((point) => rotatePoint(point, -rotationDeg)));
+  return { ...rotatePoint({ x: minX, y: minY }, rotationDeg), rotationDeg, widthM: maxX - minX, lengthM: maxY - minY };
+}
+
+/** The rectangle of least area, with widthM <= lengthM. One of its sides always lies along the convex hull. */
+export function getMinimumRectangle(points: readonly Point[]): BoundingRectangle {
+  const hull = getConvexHull(points);
+  const smallest = getPolygonEdges(hull)
+    .map(({ start, end }) => getAlignedRectangle(hull, getDirectionDegrees(subtractPoints(end, start)) % 90))
+    .reduce(
+      (best, next) => (next.widthM * next.lengthM < best.widthM * best.lengthM ? next : best),
+      getAlignedRectangle(points, 0),
+    );
+  return smallest.widthM <= smallest.lengthM ? smallest : getAlignedRectangle(points, smallest.rotationDeg + 90);
+}
