@@ -1,0 +1,21 @@
+import { formatSharedDimensions, getRequestTitle } from './describe';
+
+describe('getRequestTitle', () => {
+  it('uses the first line of the description', () => {
+    expect(getRequestTitle({ description: '\n Dripping tap \r\nSince Monday', category: 'plumbing' })).toBe(
+      'Dripping tap',
+    );
+  });
+
+  it('uses the category when the description is empty', () => {
+    expect(getRequestTitle({ description: ' ', category: 'roof' })).toBe('Roof');
+  });
+
+  it('truncates a long line without splitting a surrogate pair', () => {
+    expect(getRequestTitle({ description: '🚰'.repeat(100), category: null })).toBe(`${'🚰'.repeat(79)}…`);
+  });
+});
+
+it('formats dimensions with one or two decimals', () => {
+  expect(formatSharedDimensions({ widthM: 4, lengthM: 3.21479 })).toBe('4.0 × 3.21 m');
+});

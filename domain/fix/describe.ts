@@ -1,0 +1,21 @@
+import { t } from '@/i18n';
+import type { FixRequest, Room } from '@/types/records';
+
+const MAX_TITLE_LENGTH = 80;
+
+/** A request has no title field: it is the description's first line, or else the category. */
+export function getRequestTitle(request: Pick<FixRequest, 'description' | 'category'>): string {
+  const characters = [...(request.description.trim().split('\n')[0] ?? '').trim()];
+  if (characters.length > MAX_TITLE_LENGTH) return `${characters.slice(0, MAX_TITLE_LENGTH - 1).join('')}…`;
+  if (characters.length > 0) return characters.join('');
+  return request.category === null ? t('fix.untitled') : t(`fix.categories.${request.category}`);
+}
+
+/** Shows centimetres where they are not zero, so that the preview states the values that are sent. */
+function formatMetres(lengthM: number): string {
+  return (Math.round(lengthM * 100) / 100).toFixed(2).replace(/0$/, '');
+}
+
+export function formatSharedDimensions(room: Pick<Room, 'widthM' | 'lengthM'>): string {
+  return t('fix.payload.dimensions', { width: formatMetres(room.widthM), length: formatMetres(room.lengthM) });
+}

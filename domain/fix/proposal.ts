@@ -1,0 +1,7 @@
+import type { InboxMessage } from '@/types/records';
+
+/** Returns the date in the latest reply that proposes one, unless it has passed. `replies` is newest first. */
+export function getProposedDate(replies: readonly Pick<InboxMessage, 'scheduledAt'>[], now: Date): Date | null {
+  const scheduledAt = replies.find((reply) => reply.scheduledAt !== null)?.scheduledAt;
+  return scheduledAt && new Date(scheduledAt) > now ? new Date(scheduledAt) : null;
+}

@@ -1,0 +1,5 @@
+import { useVisibleMessages } from './useVisibleMessages';
+
+export function useUnreadMessageCount(): number {
+  return useVisibleMessages({ read: false }).messages.length;
+}
