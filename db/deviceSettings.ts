@@ -2,6 +2,7 @@ import type { SqliteAdapter } from '@/adapters/sqlite';
 
 import { openConnection } from './connection';
 import { createKeyValues, type KeyValues } from './keyValues';
+import { createRootScope } from './scope';
 
 const DATABASE_NAME = 'device.db';
 
@@ -12,5 +13,5 @@ export interface DeviceSettings extends KeyValues {
 
 export async function openDeviceSettings(sqlite: SqliteAdapter): Promise<DeviceSettings> {
   const connection = await openConnection(sqlite, DATABASE_NAME);
-  return { ...createKeyValues(connection), close: connection.close };
+  return { ...createKeyValues(createRootScope(connection)), close: connection.close };
 }

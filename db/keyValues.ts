@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
-import type { Connection } from './connection';
 import { keyValues } from './schema';
+import type { Scope } from './scope';
 
 /** JSON values that stay on this device, such as drafts and cached reference lists. */
 export interface KeyValues {
@@ -10,7 +10,7 @@ export interface KeyValues {
   remove(key: string): Promise<void>;
 }
 
-export function createKeyValues({ read, transaction }: Pick<Connection, 'read' | 'transaction'>): KeyValues {
+export function createKeyValues({ read, write }: Scope): KeyValues {
   return {
     get: (key) =>
       read(async (orm) => {
@@ -19,7 +19,7 @@ export function createKeyValues({ read, transaction }: Pick<Connection, 'read' |
       }),
 
     set: (key, jsonValue) =>
-      transaction(async (orm) => {
+      write(async ({ orm }) => {
         const value = JSON.stringify(jsonValue ?? null);
         await orm
           .insert(keyValues)
@@ -28,7 +28,7 @@ export function createKeyValues({ read, transaction }: Pick<Connection, 'read' |
       }),
 
     remove: (key) =>
-      transaction(async (orm) => {
+      write(async ({ orm }) => {
         await orm.delete(keyValues).where(eq(keyValues.key, key));
       }),
   };

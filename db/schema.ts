@@ -1,6 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { RecordType } from '@/types/records';
+
 const IS_LIVE = sql`deleted_at is null`;
 
 /** Every synced record as a JSON document. The other columns are derived from it by `recordRegistry.ts`. */
@@ -8,7 +10,7 @@ export const records = sqliteTable(
   'records',
   {
     id: text('id').primaryKey(),
-    type: text('type').notNull(),
+    type: text('type').$type<RecordType>().notNull(),
     roomId: text('room_id'),
     sortKey: text('sort_key').notNull(),
     searchText: text('search_text').notNull(),

@@ -24,7 +24,7 @@ export interface Scope {
   write<Result>(action: (context: WriteContext) => Promise<Result>): Promise<Result>;
 }
 
-export function createRootScope(connection: Connection, notify: DatabaseListener): Scope {
+export function createRootScope(connection: Connection, notify?: DatabaseListener): Scope {
   return {
     read: connection.read,
     async write(action) {
@@ -36,7 +36,7 @@ export function createRootScope(connection: Connection, notify: DatabaseListener
         hasChanged = true;
       };
       const result = await connection.transaction((orm) => action({ orm, reportChange }));
-      if (hasChanged) notify(change);
+      if (hasChanged) notify?.(change);
       return result;
     },
   };

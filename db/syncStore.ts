@@ -1,0 +1,119 @@
+import { eq, sql } from 'drizzle-orm';
+
+import { updateClockOffset, type ClockSample } from '@/domain/clockOffset';
+import type { components } from '@/types/api';
+import type { RecordChange } from '@/types/records';
+
+import { createKeyValues } from './keyValues';
+import {
+  countOutboxEntries,
+  discardEntry,
+  enqueueAllRecords,
+  listReadyEntries,
+  listRejectedRecords,
+  mergeServerRecords,
+  selectEntryFileUrls,
+  type OutboxEntry,
+  type OutboxQuery,
+  type RejectedRecord,
+} from './outbox';
+import { toSqlSet } from './recordRows';
+import { files, outbox } from './schema';
+import { createTransactionScope, type Scope, type WriteContext } from './scope';
+
+const STATE_KEY = 'sync.state';
+
+export interface SyncState {
+  cursor: string | null;
+  epoch: string | null;
+  clockOffsetMs: number;
+  /** The server's time at the last complete pull. */
+  lastSyncedAt: string | null;
+}
+
+const INITIAL_STATE: SyncState = { cursor: null, epoch: null, clockOffsetMs: 0, lastSyncedAt: null };
+
+export type PullPage = components['schemas']['PullResponse'];
+
+export interface PushOutcome {
+  /** The entries that need no further push. */
+  settledSequences: number[];
+  rejections: { sequence: number; code: string }[];
+  /** The versions that the server kept instead of the pushed ones. */
+  serverChanges: RecordChange[];
+}
+
+/** The sync engine's side of the database. Each method is one transaction. */
+export interface SyncStore {
+  getState(): SyncState;
+  getSummary(): Promise<{ pendingCount: number; rejectedRecords: RejectedRecord[] }>;
+  listReadyEntries(query: OutboxQuery): Promise<OutboxEntry[]>;
+  applyPushOutcome(outcome: PushOutcome): Promise<void>;
+  /** Stores the page with its cursor. On a new epoch, every record becomes pending first. */
+  applyPullPage(page: PullPage, clockSample: ClockSample): Promise<void>;
+  clearRejection(recordId: string): Promise<void>;
+  discardEntry(recordId: string): Promise<void>;
+}
+
+async function storeRejections({ orm }: WriteContext, rejections: PushOutcome['rejections']): Promise<void> {
+  if (rejections.length === 0) return;
+  // Only a first `file_missing` uploads the files again. After that, the missing one is on another device.
+  const sequences = rejections.filter(({ code }) => code === 'file_missing').map(({ sequence }) => sequence);
+  const isFirstRejection = sql`sequence in ${toSqlSet(sequences)} and rejection_code is not 'file_missing'`;
+  await orm.run(sql`update ${files} set is_uploaded = 0 where file_url in ${selectEntryFileUrls(isFirstRejection)}`);
+  await orm.run(sql`
+    update ${outbox} set rejection_code = rejection.value ->> 'code'
+    from json_each(${JSON.stringify(rejections)}) as rejection where sequence = rejection.value ->> 'sequence'`);
+}
+
+export async function openSyncStore(scope: Scope): Promise<SyncStore> {
+  let state = (await createKeyValues(scope).get<SyncState>(STATE_KEY)) ?? INITIAL_STATE;
+
+  return {
+    getState: () => state,
+
+    getSummary: () =>
+      scope.read(async (orm) => ({
+        pendingCount: await countOutboxEntries(orm),
+        rejectedRecords: await listRejectedRecords(orm),
+      })),
+
+    listReadyEntries: (query) => scope.read((orm) => listReadyEntries(orm, query)),
+
+    applyPushOutcome: ({ settledSequences, rejections, serverChanges }) =>
+      scope.write(async (context) => {
+        await context.orm.run(sql`delete from ${outbox} where sequence in ${toSqlSet(settledSequences)}`);
+        await storeRejections(context, rejections);
+        await mergeServerRecords(context, serverChanges);
+        context.reportChange([], 'sync');
+      }),
+
+    async applyPullPage(page, clockSample) {
+      const nextState: SyncState = {
+        cursor: page.cursor,
+        epoch: page.epoch,
+        clockOffsetMs: updateClockOffset(state.clockOffsetMs, clockSample),
+        lastSyncedAt: page.hasMore ? state.lastSyncedAt : page.serverTime,
+      };
+      await scope.write(async (context) => {
+        if (state.epoch !== null && state.epoch !== page.epoch) {
+          await enqueueAllRecords(context.orm);
+          context.reportChange([], 'sync');
+        }
+        await mergeServerRecords(context, page.changes);
+        await createKeyValues(createTransactionScope(context)).set(STATE_KEY, nextState);
+      });
+      state = nextState;
+    },
+
+    clearRejection: (recordId) =>
+      scope.write(async ({ orm, reportChange }) => {
+        const isEntry = eq(outbox.recordId, recordId);
+        await orm.run(sql`update ${files} set failure_code = null where file_url in ${selectEntryFileUrls(isEntry)}`);
+        await orm.update(outbox).set({ rejectionCode: null }).where(isEntry);
+        reportChange([], 'local');
+      }),
+
+    discardEntry: (recordId) => scope.write((context) => discardEntry(context, recordId)),
+  };
+}

@@ -1,0 +1,2 @@
+export { createSyncService } from './createSyncService';
+export type { RejectedRecord, SyncFailure, SyncService, SyncStatus } from './syncService';
