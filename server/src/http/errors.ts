@@ -20,3 +20,9 @@ export function describeIssues(error: z.ZodError): string {
     .map((issue) => `${issue.path.join('.') || 'input'}: ${issue.message}`)
     .join('; ');
 }
+
+export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  const result = schema.safeParse(input);
+  if (!result.success) throw new HttpError(400, 'invalid_request', describeIssues(result.error));
+  return result.data;
+}

@@ -5,6 +5,7 @@ import { RECORD_SCHEMAS } from './records/index.js';
 
 export const MAX_PUSH_RECORDS = 500;
 export const MAX_PULL_RECORDS = 1000;
+export const MAX_SYNC_BYTES = 5 * 1024 * 1024;
 
 const changeSchema = z
   .union(Object.entries(RECORD_SCHEMAS).map(([type, record]) => z.object({ type: z.literal(type), record })))
@@ -25,7 +26,8 @@ const pushResultSchema = z
     id: z.string(),
     status: z.enum(['applied', 'stale', 'rejected']),
     code: z.string().optional().meta({
-      description: 'Why the record was rejected: invalid_record, wrong_home, file_missing, room_limit or server_owned.',
+      description:
+        'Why the record was rejected: invalid_record, wrong_home, type_mismatch, file_missing, room_limit or server_owned.',
     }),
     message: z.string().optional(),
     record: z.union(Object.values(RECORD_SCHEMAS)).optional().meta({ description: 'The stored record to adopt.' }),
@@ -50,3 +52,13 @@ export const pullResponseSchema = z
     serverTime: timestampSchema,
   })
   .meta({ id: 'PullResponse' });
+
+export type PullResponse = z.output<typeof pullResponseSchema>;
+
+export const pullQuerySchema = z.object({
+  since: z
+    .string()
+    .regex(/^[0-9a-f-]{36}\.\d{1,15}$/, 'Not a cursor')
+    .optional()
+    .meta({ description: 'The cursor of the previous page. Omit it at first.' }),
+});

@@ -1,0 +1,30 @@
+import { and, eq, sql } from 'drizzle-orm';
+
+import type { AppContext } from './context.js';
+import { files } from './modules/files/tables.js';
+import { homes } from './modules/sync/tables.js';
+
+export interface RestoreSummary {
+  homeCount: number;
+  missingFileCount: number;
+}
+
+/** Makes every device push again what the restored backup lacks, files included. Run it before serving. */
+export async function reconcileAfterRestore({
+  database,
+  fileStore,
+}: Pick<AppContext, 'database' | 'fileStore'>): Promise<RestoreSummary> {
+  const restoredHomes = await database
+    .update(homes)
+    .set({ epoch: sql`gen_random_uuid()` })
+    .returning({ id: homes.id });
+  let missingFileCount = 0;
+  for (const home of restoredHomes) {
+    for (const file of await database.select().from(files).where(eq(files.homeId, home.id))) {
+      if (await fileStore.hasFile(file.storageKey)) continue;
+      await database.delete(files).where(and(eq(files.homeId, home.id), eq(files.id, file.id)));
+      missingFileCount += 1;
+    }
+  }
+  return { homeCount: restoredHomes.length, missingFileCount };
+}

@@ -1,0 +1,19 @@
+import type { Logger } from 'pino';
+
+import type { FileStore } from './adapters/fileStore.js';
+import type { Mailer } from './adapters/mailer.js';
+import type { HttpSettings } from './config.js';
+import type { Database } from './db/database.js';
+
+/** The dependencies that an entry point builds and every handler receives. */
+export interface AppContext {
+  database: Database;
+  fileStore: FileStore;
+  logger: Logger;
+  mailer: Mailer;
+  settings: HttpSettings;
+}
+
+export async function closeContext(context: AppContext): Promise<void> {
+  await context.database.$client.end();
+}

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import { createFileStore } from './adapters/createFileStore.js';
+import { createSmtpMailer } from './adapters/mailer.js';
+import { createApp } from './app.js';
+import { runCommand } from './cli/runCommand.js';
+import {
+  databaseSettingsSchema,
+  fileStoreSettingsSchema,
+  httpSettingsSchema,
+  mailSettingsSchema,
+  readSettings,
+} from './config.js';
+import type { AppContext } from './context.js';
+import { connectDatabase } from './db/database.js';
+import { createLogger } from './logger.js';
+import { serve } from './serve.js';
+
+const settingsSchema = z.object({
+  ...databaseSettingsSchema.shape,
+  ...httpSettingsSchema.shape,
+  ...mailSettingsSchema.shape,
+  ...fileStoreSettingsSchema.shape,
+});
+
+await runCommand(async () => {
+  const settings = readSettings(settingsSchema);
+  const logger = createLogger(settings.LOG_LEVEL);
+  const context: AppContext = {
+    database: connectDatabase(settings.DATABASE_URL, logger),
+    fileStore: await createFileStore(settings),
+    logger,
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    settings,
+  };
+  await serve(createApp(context), context);
+});

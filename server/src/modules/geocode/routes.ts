@@ -1,0 +1,3 @@
+import type { Route } from '../../http/defineRoute.js';
+
+export const geocodeRoutes: Route[] = [];
