@@ -1,0 +1,123 @@
+import Tesseract from 'tesseract.js';
+import type { RecognitionDocument, RecognizedText } from '../textRecognizer.js';
+import { decodeDocument } from './documentDecoding.js';
+import { openImage, toGrayscaleImage, type GrayscaleImage } from './grayscaleImage.js';
+import { normalizePage } from './imagePreprocessing.js';
+import { renderRow, type RenderOptions } from './rowRendering.js';
+import { segmentRows, type TextRow } from './rowSegmentation.js';
+import type { TesseractLanguage } from './tesseractEngine.js';
+
+export type EngineProvider = (language: TesseractLanguage) => Promise<Tesseract.Worker>;
+
+interface RowPass extends RenderOptions {
+  language: TesseractLanguage;
+  mode: Tesseract.PSM;
+}
+
+interface RecognizedRow {
+  row: TextRow;
+  text: string;
+  confidence: number;
+}
+
+interface RecognizedPage {
+  page: GrayscaleImage;
+  rows: RecognizedRow[];
+}
+
+const { SINGLE_LINE, RAW_LINE, SINGLE_BLOCK } = Tesseract.PSM;
+
+// Every model reads Latin letters and digits. Varying the model as well as the image decorrelates the errors.
+const FIRST_PASS: RowPass = { language: 'eng', mode: SINGLE_LINE, widthScale: 1.2, gamma: 1, margin: 8 };
+const FURTHER_PASSES: (RowPass | 'wholePage')[] = [
+  { language: 'spa', mode: RAW_LINE, widthScale: 1.3, gamma: 1, margin: 4 },
+  'wholePage',
+  { language: 'deu', mode: SINGLE_LINE, widthScale: 1.1, gamma: 1.4, margin: 8, blurSigma: 1 },
+  { language: 'eng', mode: RAW_LINE, widthScale: 1.5, gamma: 0.75, margin: 4 },
+];
+
+/** Further passes skip the rows that the first pass read as prose. */
+const RELEVANT_ROW = /\d|^$|tot|sum|dat|fecha/i;
+const UPRIGHT_CONFIDENCE = 60;
+
+async function prepareEngine(
+  getEngine: EngineProvider,
+  language: TesseractLanguage,
+  mode: Tesseract.PSM,
+): Promise<Tesseract.Worker> {
+  const engine = await getEngine(language);
+  // The page is dark on light, so Tesseract's retry of each uncertain line in negative only costs time.
+  await engine.setParameters({ tessedit_pageseg_mode: mode, tessedit_do_invert: '0' });
+  return engine;
+}
+
+async function recognizeRows(
+  page: GrayscaleImage,
+  rows: TextRow[],
+  pass: RowPass,
+  getEngine: EngineProvider,
+): Promise<RecognizedRow[]> {
+  const engine = await prepareEngine(getEngine, pass.language, pass.mode);
+  const results: RecognizedRow[] = [];
+  for (const row of rows) {
+    const { data } = await engine.recognize(await renderRow(page, row, pass));
+    results.push({ row, text: data.text.trim(), confidence: data.confidence });
+  }
+  return results;
+}
+
+/** Leaves the layout analysis to Tesseract, which finds rows that touch a barcode, a stamp or a fold. */
+async function recognizeWholePage(page: GrayscaleImage, getEngine: EngineProvider): Promise<string> {
+  const engine = await prepareEngine(getEngine, 'eng', SINGLE_BLOCK);
+  const image = await openImage(page)
+    .resize(Math.ceil(page.width * 0.95), Math.ceil(page.height * 0.8), { fit: 'fill' })
+    .toColourspace('b-w')
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+  return (await engine.recognize(image)).data.text;
+}
+
+function getMeanConfidence(rows: RecognizedRow[]): number {
+  const characterCount = rows.reduce((sum, { text }) => sum + text.length, 0);
+  return rows.reduce((sum, { text, confidence }) => sum + text.length * confidence, 0) / Math.max(1, characterCount);
+}
+
+async function recognizeFirstPass(page: GrayscaleImage, getEngine: EngineProvider): Promise<RecognizedPage> {
+  return { page, rows: await recognizeRows(page, await segmentRows(page), FIRST_PASS, getEngine) };
+}
+
+/** The layout cannot tell upright from upside down, so a page of low confidence is also read rotated by 180°. */
+async function recognizeUprightPage(page: GrayscaleImage, getEngine: EngineProvider): Promise<RecognizedPage> {
+  const original = await recognizeFirstPass(page, getEngine);
+  if (getMeanConfidence(original.rows) >= UPRIGHT_CONFIDENCE) return original;
+  const rotated = await recognizeFirstPass(await toGrayscaleImage(openImage(page).rotate(180)), getEngine);
+  return getMeanConfidence(rotated.rows) > getMeanConfidence(original.rows) ? rotated : original;
+}
+
+function joinRows(rows: RecognizedRow[]): string {
+  return rows.map(({ text }) => text).join('\n');
+}
+
+export async function* generatePasses(
+  document: RecognitionDocument,
+  getEngine: EngineProvider,
+): AsyncGenerator<RecognizedText, void> {
+  const decoded = await decodeDocument(document);
+  if ('text' in decoded) {
+    yield { text: decoded.text, isExact: true };
+    return;
+  }
+  const normalizedPage = await normalizePage(decoded.image);
+  if (!normalizedPage) return;
+  const { page, rows } = await recognizeUprightPage(normalizedPage, getEngine);
+  yield { text: joinRows(rows), isExact: false };
+
+  const relevantRows = rows.filter(({ text }) => RELEVANT_ROW.test(text)).map(({ row }) => row);
+  for (const pass of FURTHER_PASSES) {
+    const text =
+      pass === 'wholePage'
+        ? await recognizeWholePage(page, getEngine)
+        : joinRows(await recognizeRows(page, relevantRows, pass, getEngine));
+    yield { text, isExact: false };
+  }
+}
