@@ -1,0 +1,28 @@
+import type { Reminder } from '@/types/records';
+
+import { listUpcomingOccurrences, type Occurrence } from './occurrences';
+
+/** iOS keeps at most 64 pending notifications and does not say which ones it drops. */
+export const MAX_SCHEDULED_NOTIFICATIONS = 60;
+const MS_PER_MINUTE = 60_000;
+
+export interface NotificationEntry {
+  occurrence: Occurrence;
+  fireAt: Date;
+}
+
+/** Lists the nearest notifications whose time, `dueAt − leadMinutes`, is still ahead. */
+export function buildNotificationSchedule(
+  reminders: readonly Reminder[],
+  now: Date,
+  timeZone: string,
+): NotificationEntry[] {
+  return listUpcomingOccurrences(reminders, { now, timeZone })
+    .map((occurrence) => ({
+      occurrence,
+      fireAt: new Date(Date.parse(occurrence.dueAt) - occurrence.reminder.leadMinutes * MS_PER_MINUTE),
+    }))
+    .filter(({ fireAt }) => fireAt > now)
+    .sort((left, right) => left.fireAt.getTime() - right.fireAt.getTime())
+    .slice(0, MAX_SCHEDULED_NOTIFICATIONS);
+}
