@@ -6,12 +6,14 @@ import { z } from 'zod';
 
 import { createFileStore } from '../src/adapters/createFileStore.js';
 import { createSmtpMailer } from '../src/adapters/mailer.js';
+import { createOpenAiLanguageModel } from '../src/adapters/openAiLanguageModel.js';
 import { createApp } from '../src/app.js';
 import { runCommand } from '../src/cli/runCommand.js';
 import {
   databaseSettingsSchema,
   fileStoreSettingsSchema,
   httpSettingsSchema,
+  languageModelSettingsSchema,
   mailSettingsSchema,
   readSettings,
 } from '../src/config.js';
@@ -21,6 +23,7 @@ import { migrateDatabase } from '../src/db/migrate.js';
 import { createLogger } from '../src/logger.js';
 import { serve } from '../src/serve.js';
 import { consoleMailer } from './consoleMailer.js';
+import { fakeLanguageModel } from './fakeLanguageModel.js';
 import { DEFAULT_DATABASE_URL, ensureDatabase } from './postgres.js';
 import { seedDatabase } from './seedDatabase.js';
 
@@ -30,6 +33,7 @@ const PREVIEW_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 const settingsSchema = z.object({
   ...httpSettingsSchema.shape,
   ...fileStoreSettingsSchema.shape,
+  ...languageModelSettingsSchema.shape,
   DATABASE_URL: databaseSettingsSchema.shape.DATABASE_URL.default(DEFAULT_DATABASE_URL),
   SMTP_URL: mailSettingsSchema.shape.SMTP_URL.optional(),
   MAIL_FROM: z.string().default('Lintel <lintel@example.com>'),
@@ -51,6 +55,7 @@ await runCommand(async () => {
   const context: AppContext = {
     database,
     fileStore: await createFileStore(settings),
+    languageModel: createOpenAiLanguageModel(settings) ?? fakeLanguageModel,
     logger,
     mailer: settings.SMTP_URL ? createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM) : consoleMailer,
     settings,

@@ -41,6 +41,14 @@ export const fileStoreSettingsSchema = z.object({
 
 export type FileStoreSettings = z.output<typeof fileStoreSettingsSchema>;
 
+export const languageModelSettingsSchema = z.object({
+  LLM_BASE_URL: defineUrl(/^https?$/, 'https://llm.example.com/v1').optional(),
+  LLM_MODEL: z.string().optional(),
+  LLM_API_KEY: z.string().optional(),
+});
+
+export type LanguageModelSettings = z.output<typeof languageModelSettingsSchema>;
+
 /** Parses environment variables, of which an empty one counts as unset. The error names settings, never their values. */
 export function readSettings<Schema extends z.ZodType>(
   schema: Schema,

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 
 import type { FileStore } from './adapters/fileStore.js';
+import type { LanguageModel } from './adapters/languageModel.js';
 import type { Mailer } from './adapters/mailer.js';
 import type { HttpSettings } from './config.js';
 import type { Database } from './db/database.js';
@@ -9,6 +10,8 @@ import type { Database } from './db/database.js';
 export interface AppContext {
   database: Database;
   fileStore: FileStore;
+  /** Null when LLM_BASE_URL is not set. */
+  languageModel: LanguageModel | null;
   logger: Logger;
   mailer: Mailer;
   settings: HttpSettings;

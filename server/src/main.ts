@@ -2,12 +2,14 @@ import { z } from 'zod';
 
 import { createFileStore } from './adapters/createFileStore.js';
 import { createSmtpMailer } from './adapters/mailer.js';
+import { createOpenAiLanguageModel } from './adapters/openAiLanguageModel.js';
 import { createApp } from './app.js';
 import { runCommand } from './cli/runCommand.js';
 import {
   databaseSettingsSchema,
   fileStoreSettingsSchema,
   httpSettingsSchema,
+  languageModelSettingsSchema,
   mailSettingsSchema,
   readSettings,
 } from './config.js';
@@ -21,6 +23,7 @@ const settingsSchema = z.object({
   ...httpSettingsSchema.shape,
   ...mailSettingsSchema.shape,
   ...fileStoreSettingsSchema.shape,
+  ...languageModelSettingsSchema.shape,
 });
 
 await runCommand(async () => {
@@ -29,6 +32,7 @@ await runCommand(async () => {
   const context: AppContext = {
     database: connectDatabase(settings.DATABASE_URL, logger),
     fileStore: await createFileStore(settings),
+    languageModel: createOpenAiLanguageModel(settings),
     logger,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     settings,

@@ -39,6 +39,7 @@ export async function startTestServer(overrides: Partial<AppContext> = {}) {
     return {
       database: connectDatabase(databaseUrl, logger),
       fileStore: await storage.connect(),
+      languageModel: null,
       logger,
       mailer: createSmtpMailer(smtp.url, 'lintel@example.com'),
       settings: readSettings(httpSettingsSchema, {}),
