@@ -21,10 +21,13 @@ import type { AppContext } from '../src/context.js';
 import { connectDatabase } from '../src/db/database.js';
 import { migrateDatabase } from '../src/db/migrate.js';
 import { createLogger } from '../src/logger.js';
+import { importTowns } from '../src/modules/geocode/importTowns.js';
+import { importAddresses } from '../src/modules/geocode/importAddresses.js';
 import { serve } from '../src/serve.js';
 import { consoleMailer } from './consoleMailer.js';
 import { fakeLanguageModel } from './fakeLanguageModel.js';
 import { DEFAULT_DATABASE_URL, ensureDatabase } from './postgres.js';
+import { SAMPLE_ADDRESSES } from './sampleAddresses.js';
 import { seedDatabase } from './seedDatabase.js';
 
 const DEFAULT_FILE_STORE_DIRECTORY = fileURLToPath(new URL('../.data/files', import.meta.url));
@@ -50,6 +53,8 @@ await runCommand(async () => {
   await ensureDatabase(settings.DATABASE_URL);
   const database = connectDatabase(settings.DATABASE_URL, logger);
   await migrateDatabase(database);
+  await importTowns(database);
+  await importAddresses(database, SAMPLE_ADDRESSES, 'GB');
   await seedDatabase(database);
 
   const context: AppContext = {

@@ -1,5 +1,10 @@
 import { z } from 'zod';
 
+export const countryCodeSchema = z
+  .string()
+  .regex(/^[A-Za-z]{2}$/, 'Expected a two-letter country code')
+  .toUpperCase();
+
 export const geocodeResultSchema = z
   .object({
     label: z.string(),
