@@ -43,6 +43,13 @@ export async function enqueueAllRecords(orm: Orm): Promise<void> {
   await orm.run(sql`insert or replace into ${outbox} (record_id) select id from ${records}`);
 }
 
+/** Pushing a record that the server already has makes it check the record's files. */
+export async function enqueueRecordsWithFiles(orm: Orm): Promise<void> {
+  await orm.run(sql`
+    insert or ignore into ${outbox} (record_id, server_data)
+    select id, data from ${records} where file_urls is not null and deleted_at is null`);
+}
+
 export async function listPendingRecordIds(orm: Orm): Promise<string[]> {
   const rows = await orm.select({ recordId: outbox.recordId }).from(outbox);
   return rows.map((row) => row.recordId);

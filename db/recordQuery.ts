@@ -38,7 +38,7 @@ function createRoomCondition(roomId: string | null): SQL | undefined {
 
 function createFieldCondition([field, value]: [string, unknown]): SQL | undefined {
   if (value === undefined) return undefined;
-  const storedValue = sql`${records.data} ->> ${`$.${field}`}`;
+  const storedValue = field === 'id' ? records.id : sql`${records.data} ->> ${`$.${field}`}`;
   if (Array.isArray(value)) return sql`${storedValue} in ${toSqlSet(value)}`;
   return sql`${storedValue} is ${typeof value === 'boolean' ? Number(value) : value}`;
 }

@@ -9,6 +9,7 @@ import {
   countOutboxEntries,
   discardEntry,
   enqueueAllRecords,
+  enqueueRecordsWithFiles,
   listReadyEntries,
   listRejectedRecords,
   mergeServerRecords,
@@ -26,12 +27,20 @@ const STATE_KEY = 'sync.state';
 export interface SyncState {
   cursor: string | null;
   epoch: string | null;
+  /** True from a change of epoch until the pull of everything has completed. */
+  isRecovering: boolean;
   clockOffsetMs: number;
   /** The server's time at the last complete pull. */
   lastSyncedAt: string | null;
 }
 
-const INITIAL_STATE: SyncState = { cursor: null, epoch: null, clockOffsetMs: 0, lastSyncedAt: null };
+const INITIAL_STATE: SyncState = {
+  cursor: null,
+  epoch: null,
+  isRecovering: false,
+  clockOffsetMs: 0,
+  lastSyncedAt: null,
+};
 
 export type PullPage = components['schemas']['PullResponse'];
 
@@ -89,18 +98,21 @@ export async function openSyncStore(scope: Scope): Promise<SyncStore> {
       }),
 
     async applyPullPage(page, clockSample) {
+      const isNewEpoch = state.epoch !== null && state.epoch !== page.epoch;
+      const isRecovering = isNewEpoch || state.isRecovering;
       const nextState: SyncState = {
         cursor: page.cursor,
         epoch: page.epoch,
+        isRecovering: isRecovering && page.hasMore,
         clockOffsetMs: updateClockOffset(state.clockOffsetMs, clockSample),
         lastSyncedAt: page.hasMore ? state.lastSyncedAt : page.serverTime,
       };
       await scope.write(async (context) => {
-        if (state.epoch !== null && state.epoch !== page.epoch) {
-          await enqueueAllRecords(context.orm);
-          context.reportChange([], 'sync');
-        }
+        if (isNewEpoch) await enqueueAllRecords(context.orm);
         await mergeServerRecords(context, page.changes);
+        // The backup may hold a later version of a record but lack its file, which only this device has.
+        if (isRecovering && !page.hasMore) await enqueueRecordsWithFiles(context.orm);
+        if (isRecovering) context.reportChange([], 'sync');
         await createKeyValues(createTransactionScope(context)).set(STATE_KEY, nextState);
       });
       state = nextState;

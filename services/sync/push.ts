@@ -29,7 +29,7 @@ function toOutcome(entries: OutboxEntry[], results: PushResult[]): PushOutcome {
   entries.forEach(({ sequence, type }, index) => {
     const { status, code = 'invalid_record', record } = results[index] ?? { status: 'rejected' };
     // `server_owned` without a record is a message that a restore lost. It stays on the device as it is.
-    if (status === 'rejected' && code !== 'server_owned') {
+    if (status === 'rejected' && !record && code !== 'server_owned') {
       outcome.rejections.push({ sequence, code });
       return;
     }

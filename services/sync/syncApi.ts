@@ -5,7 +5,9 @@ import { createInvalidResponseError } from '@/services/apiClient';
 import type { components } from '@/types/api';
 import type { RecordChange } from '@/types/records';
 
-const SYNC_TIMEOUT_MS = 60_000;
+const PUSH_TIMEOUT_MS = 60_000;
+/** A page has up to 5 MB. */
+const PULL_TIMEOUT_MS = 120_000;
 
 export type PushResult = components['schemas']['PushResult'];
 
@@ -18,7 +20,7 @@ export async function postChanges(
   const body = { changes: changes.map(({ type, record }) => ({ type, record })) };
   const { data } = await api.post<Partial<components['schemas']['PushResponse']> | null>('/sync/push', body, {
     signal,
-    timeout: SYNC_TIMEOUT_MS,
+    timeout: PUSH_TIMEOUT_MS,
   });
   if (data?.results?.length !== changes.length) throw createInvalidResponseError('/sync/push');
   return data.results;
@@ -28,7 +30,7 @@ export async function fetchPullPage(api: AxiosInstance, cursor: string | null, s
   const { data } = await api.get<PullPage | null>('/sync/pull', {
     params: { since: cursor ?? undefined },
     signal,
-    timeout: SYNC_TIMEOUT_MS,
+    timeout: PULL_TIMEOUT_MS,
   });
   if (!Array.isArray(data?.changes)) throw createInvalidResponseError('/sync/pull');
   return data;

@@ -39,13 +39,11 @@ async function uploadAwaitedFiles(context: RunContext): Promise<RunResult> {
 
 /** One run: records first, so that large files delay nothing but their own records. */
 export async function runSync(context: RunContext): Promise<RunResult> {
-  const { syncStore } = context;
   // Without a known epoch, a restore between a push and the next pull would go unnoticed.
-  if (syncStore.getState().epoch === null) await pullChanges(context);
-  const { epoch } = syncStore.getState();
-
+  if (context.syncStore.getState().epoch === null) await pullChanges(context);
   await pushChanges(context, { retriedCodes: RETRIED_CODES });
   await pullChanges(context);
-  if (syncStore.getState().epoch !== epoch) await pushChanges(context);
+  // A pull that met a new epoch has made every record pending.
+  await pushChanges(context);
   return uploadAwaitedFiles(context);
 }
