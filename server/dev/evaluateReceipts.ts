@@ -31,15 +31,15 @@ async function evaluateDirectory(directory: string): Promise<void> {
   const plainDurations: number[] = [];
   try {
     for (const label of labels) {
-      const content = await readFile(path.join(directory, label.file));
+      const filePath = path.join(directory, label.file);
       const [fields, duration] = await measureDuration(() =>
         recognizeReceipt(textRecognizer, {
-          document: { content, format: 'image' },
+          document: { path: filePath, format: 'image' },
           locale: label.locale,
           now: new Date(),
         }),
       );
-      const [, plainDuration] = await measureDuration(() => plainEngine.recognize(content));
+      const [, plainDuration] = await measureDuration(() => plainEngine.recognize(filePath));
       durations.push(duration);
       plainDurations.push(plainDuration);
       for (const field of ['amount', 'date'] as const) {

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { createFileStore } from '../src/adapters/createFileStore.js';
 import { createSmtpMailer } from '../src/adapters/mailer.js';
 import { createOpenAiLanguageModel } from '../src/adapters/openAiLanguageModel.js';
+import { createTesseractTextRecognizer } from '../src/adapters/tesseractTextRecognizer.js';
 import { createApp } from '../src/app.js';
 import { runCommand } from '../src/cli/runCommand.js';
 import {
@@ -64,6 +65,7 @@ await runCommand(async () => {
     logger,
     mailer: settings.SMTP_URL ? createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM) : consoleMailer,
     settings,
+    textRecognizer: createTesseractTextRecognizer(),
   };
   const app = express()
     .disable('x-powered-by')

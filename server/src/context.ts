@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { FileStore } from './adapters/fileStore.js';
 import type { LanguageModel } from './adapters/languageModel.js';
 import type { Mailer } from './adapters/mailer.js';
+import type { TextRecognizer } from './adapters/textRecognizer.js';
 import type { HttpSettings } from './config.js';
 import type { Database } from './db/database.js';
 
@@ -15,8 +16,10 @@ export interface AppContext {
   logger: Logger;
   mailer: Mailer;
   settings: HttpSettings;
+  textRecognizer: TextRecognizer;
 }
 
 export async function closeContext(context: AppContext): Promise<void> {
+  await context.textRecognizer.close();
   await context.database.$client.end();
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createFileStore } from './adapters/createFileStore.js';
 import { createSmtpMailer } from './adapters/mailer.js';
 import { createOpenAiLanguageModel } from './adapters/openAiLanguageModel.js';
+import { createTesseractTextRecognizer } from './adapters/tesseractTextRecognizer.js';
 import { createApp } from './app.js';
 import { runCommand } from './cli/runCommand.js';
 import {
@@ -36,6 +37,7 @@ await runCommand(async () => {
     logger,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     settings,
+    textRecognizer: createTesseractTextRecognizer(),
   };
   await serve(createApp(context), context);
 });

@@ -1,7 +1,6 @@
-export const MAX_IMAGE_PIXELS = 50_000_000;
-
 export interface RecognitionDocument {
-  content: Uint8Array;
+  /** The file has to exist until recognition ends. Only a worker reads it, so a queued document takes no memory. */
+  path: string;
   format: 'image' | 'pdf';
 }
 
@@ -12,7 +11,7 @@ export interface RecognizedText {
   isExact: boolean;
 }
 
-export type RecognitionErrorCode = 'corrupt_file' | 'password_protected' | 'image_too_large' | 'queue_full' | 'timeout';
+export type RecognitionErrorCode = 'corrupt_file' | 'password_protected' | 'queue_full' | 'timeout';
 
 export class RecognitionError extends Error {
   constructor(

@@ -6,6 +6,7 @@ import { inject } from 'vitest';
 
 import { dropDatabase } from '../../dev/postgres.js';
 import { createSmtpMailer } from '../../src/adapters/mailer.js';
+import { createTesseractTextRecognizer } from '../../src/adapters/tesseractTextRecognizer.js';
 import { createApp } from '../../src/app.js';
 import { httpSettingsSchema, readSettings } from '../../src/config.js';
 import { type AppContext, closeContext } from '../../src/context.js';
@@ -43,6 +44,7 @@ export async function startTestServer(overrides: Partial<AppContext> = {}) {
       logger,
       mailer: createSmtpMailer(smtp.url, 'lintel@example.com'),
       settings: readSettings(httpSettingsSchema, {}),
+      textRecognizer: createTesseractTextRecognizer(),
       ...overrides,
     };
   }

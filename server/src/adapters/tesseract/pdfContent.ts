@@ -1,6 +1,5 @@
 import sharp, { type Sharp } from 'sharp';
 import { extractImages, getDocumentProxy } from 'unpdf';
-import { MAX_IMAGE_PIXELS } from '../textRecognizer.js';
 
 type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
 
@@ -18,6 +17,7 @@ export interface PdfContent {
   scannedPage: Sharp | null;
 }
 
+const MAX_EMBEDDED_IMAGE_PIXELS = 50_000_000;
 const LEADING_PAGE_COUNT = 8;
 const TRAILING_PAGE_COUNT = 2;
 const MIN_TEXT_LAYER_LENGTH = 60;
@@ -66,7 +66,10 @@ async function findScannedPage(pdf: PdfDocument): Promise<Sharp | null> {
 }
 
 export async function readPdfContent(content: Uint8Array): Promise<PdfContent> {
-  const pdf = await getDocumentProxy(new Uint8Array(content), { maxImageSize: MAX_IMAGE_PIXELS, verbosity: 0 });
+  const pdf = await getDocumentProxy(new Uint8Array(content), {
+    maxImageSize: MAX_EMBEDDED_IMAGE_PIXELS,
+    verbosity: 0,
+  });
   try {
     const pageNumbers = Array.from({ length: pdf.numPages }, (_, index) => index + 1).filter(
       (pageNumber) => pageNumber <= LEADING_PAGE_COUNT || pageNumber > pdf.numPages - TRAILING_PAGE_COUNT,

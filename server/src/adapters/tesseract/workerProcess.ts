@@ -23,7 +23,6 @@ export interface WorkerProcess {
 export function startWorkerProcess(): WorkerProcess {
   const child = fork(ENTRY_PATH, {
     execArgv: [...process.execArgv, `--max-old-space-size=${MAX_HEAP_MEGABYTES}`],
-    serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
   const lifetime = new AbortController();
