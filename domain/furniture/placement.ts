@@ -66,20 +66,30 @@ export function doFootprintsOverlap(first: Footprint, second: Footprint): boolea
   );
 }
 
-function doesWallCrossFootprint(wall: Wall, footprint: Footprint): boolean {
-  const offset = subtractPoints(footprint, getMidpoint(wall.start, wall.end));
-  return [wall.normal, ...getFootprintAxes(footprint)].every((axis) => {
-    const wallHalfExtent = (Math.abs(getDotProduct(wall.direction, axis)) * wall.lengthM) / 2;
-    return Math.abs(getDotProduct(offset, axis)) < wallHalfExtent + getHalfExtent(footprint, axis) - TOLERANCE_M;
-  });
-}
-
-function isFootprintClear(footprint: Footprint, polygon: Polygon, walls: readonly Wall[]): boolean {
-  return !walls.some((wall) => doesWallCrossFootprint(wall, footprint)) && isPointInPolygon(footprint, polygon);
+/** Returns a test of whether `footprint`, moved to a centre, is inside `room` and crosses none of its walls. */
+function createCenterTest(footprint: Footprint, room: RoomShape): (center: Point) => boolean {
+  const polygon = getRoomPolygon(room);
+  const intervalsByWall = getRoomWalls(room).map((wall) =>
+    [wall.normal, ...getFootprintAxes(footprint)].map((axis) => {
+      const middle = getDotProduct(getMidpoint(wall.start, wall.end), axis);
+      const wallHalfExtent = (Math.abs(getDotProduct(wall.direction, axis)) * wall.lengthM) / 2;
+      const radius = wallHalfExtent + getHalfExtent(footprint, axis) - TOLERANCE_M;
+      return { axis, minimum: middle - radius, maximum: middle + radius };
+    }),
+  );
+  return (center) => {
+    const isSeparatedFromWalls = intervalsByWall.every((intervals) =>
+      intervals.some(({ axis, minimum, maximum }) => {
+        const offset = center.x * axis.x + center.y * axis.y;
+        return offset <= minimum || offset >= maximum;
+      }),
+    );
+    return isSeparatedFromWalls && isPointInPolygon(center, polygon);
+  };
 }
 
 export function isItemInsideRoom(item: Footprint, room: RoomShape): boolean {
-  return isFootprintClear(item, getRoomPolygon(room), getRoomWalls(room));
+  return createCenterTest(item, room)(item);
 }
 
 /** The paths of the centre while `footprint` slides along `wall` or around one of its ends. */
@@ -97,13 +107,15 @@ function getContactPaths(footprint: Footprint, wall: Wall): Segment[] {
  * a projection onto one path, or an intersection of two paths.
  */
 function createExactConstraint(footprint: Footprint, room: RoomShape): PositionConstraint | null {
-  const polygon = getRoomPolygon(room);
-  const walls = getRoomWalls(room);
-  const isAllowed = ({ x, y }: Point): boolean => isFootprintClear({ ...footprint, x, y }, polygon, walls);
-  const paths = walls.flatMap((wall) => getContactPaths(footprint, wall));
-  const regionCorners = paths
-    .flatMap((path, index) => paths.slice(index + 1).flatMap((other) => getSegmentIntersection(path, other) ?? []))
-    .filter(isAllowed);
+  const isAllowed = createCenterTest(footprint, room);
+  const paths = getRoomWalls(room).flatMap((wall) => getContactPaths(footprint, wall));
+  const regionCorners: Point[] = [];
+  paths.forEach((path, index) => {
+    for (const otherPath of paths.slice(index + 1)) {
+      const intersection = getSegmentIntersection(path, otherPath);
+      if (intersection && isAllowed(intersection)) regionCorners.push(intersection);
+    }
+  });
   const [firstCorner] = regionCorners;
   if (!firstCorner) return null;
 

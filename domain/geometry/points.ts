@@ -87,15 +87,19 @@ export function getDistanceToSegment(point: Point, segment: Segment): number {
   return getDistance(point, getClosestPointOnSegment(point, segment));
 }
 
+function isUnitFraction(value: number): boolean {
+  return value >= -1e-9 && value <= 1 + 1e-9;
+}
+
 /** Null for segments that are parallel or do not meet; end points count as meeting. */
 export function getSegmentIntersection(first: Segment, second: Segment): Point | null {
   const firstVector = subtractPoints(first.end, first.start);
   const secondVector = subtractPoints(second.end, second.start);
   const denominator = getCrossProduct(firstVector, secondVector);
-  if (Math.abs(denominator) < 1e-12) return null;
+  if (denominator > -1e-12 && denominator < 1e-12) return null;
   const startOffset = subtractPoints(second.start, first.start);
   const firstFraction = getCrossProduct(startOffset, secondVector) / denominator;
   const secondFraction = getCrossProduct(startOffset, firstVector) / denominator;
-  const doSegmentsMeet = [firstFraction, secondFraction].every((fraction) => Math.abs(fraction - 0.5) <= 0.5 + 1e-9);
+  const doSegmentsMeet = isUnitFraction(firstFraction) && isUnitFraction(secondFraction);
   return doSegmentsMeet ? offsetPoint(first.start, firstVector, firstFraction) : null;
 }
