@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { AppContext } from './context.js';
 import { files } from './modules/files/tables.js';
+import { revokeAllGrants } from './modules/fixRequests/grants.js';
 import { homes } from './modules/sync/tables.js';
 
 export interface RestoreSummary {
@@ -14,6 +15,8 @@ export async function reconcileAfterRestore({
   database,
   fileStore,
 }: Pick<AppContext, 'database' | 'fileStore'>): Promise<RestoreSummary> {
+  // The backup lacks every later cancellation and block, so it cannot tell which access is still valid.
+  await revokeAllGrants(database);
   const restoredHomes = await database
     .update(homes)
     .set({ epoch: sql`gen_random_uuid()` })

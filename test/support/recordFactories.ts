@@ -79,7 +79,7 @@ const DEFAULT_FIELDS: { [Type in RecordType]: () => RecordFields<Type> } = {
   }),
   event: () => ({ roomId: null, type: 'document', title: 'Receipt', at: INSTANT, refId: null }),
   chatMessage: () => ({ role: 'user', text: 'How many windows?', roomRef: null, fixtureRef: null, createdAt: INSTANT }),
-  senderPermission: () => ({ companyId: randomUUID(), allowed: true }),
+  senderPermission: () => ({ companyId: randomUUID(), allowed: true, blockedAt: null }),
   inboxMessage: () => ({
     companyId: randomUUID(),
     subject: 'Meter reading',

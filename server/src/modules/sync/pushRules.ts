@@ -1,4 +1,6 @@
 import type { Queryable } from '../../db/database.js';
+import { inboxMessagePushRule, senderPermissionPushRule } from '../companies/pushRules.js';
+import { fixRequestPushRule } from '../fixRequests/pushRule.js';
 import type { RecordByType, RecordType } from './records/index.js';
 
 export interface Rejection {
@@ -16,4 +18,8 @@ export interface PushRule<Record> {
   handleStored?(transaction: Queryable, record: Record, previous: Record | undefined): Promise<void>;
 }
 
-export const PUSH_RULES: { [Type in RecordType]?: PushRule<RecordByType[Type]> } = {};
+export const PUSH_RULES: { [Type in RecordType]?: PushRule<RecordByType[Type]> } = {
+  fixRequest: fixRequestPushRule,
+  inboxMessage: inboxMessagePushRule,
+  senderPermission: senderPermissionPushRule,
+};

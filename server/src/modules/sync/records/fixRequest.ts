@@ -41,6 +41,10 @@ export const fixPayloadSchema = z.object({
 
 export type FixPayload = z.output<typeof fixPayloadSchema>;
 
+export function getPayloadPhotoUrls(payload: FixPayload): string[] {
+  return [...payload.photoUrls, ...payload.rooms.flatMap((room) => room.photoUrls)];
+}
+
 export const fixRequestSchema = baseRecordSchema
   .extend({
     roomId: defineNullable(idSchema),
@@ -60,3 +64,5 @@ export const fixRequestSchema = baseRecordSchema
     accessEndedAt: defineNullable(timestampSchema),
   })
   .meta({ id: 'FixRequest' });
+
+export type FixRequest = z.output<typeof fixRequestSchema>;

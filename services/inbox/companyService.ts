@@ -1,0 +1,26 @@
+import type { AxiosInstance } from 'axios';
+
+import type { HomeDatabase } from '@/db/homeDatabase';
+import type { Company } from '@/domain/inbox/companies';
+
+import { writeSenderPermission } from './senderPermissions';
+
+export interface CompanyService {
+  fetchCompanies(): Promise<Company[]>;
+  /** Works offline. Blocking also ends the company's access to the requests that it has received. */
+  setSenderAllowed(companyId: string, isAllowed: boolean): Promise<void>;
+}
+
+export function createCompanyService({
+  api,
+  database,
+}: {
+  api: AxiosInstance;
+  database: HomeDatabase;
+}): CompanyService {
+  return {
+    fetchCompanies: async () => (await api.get<Company[]>('/companies')).data,
+    setSenderAllowed: (companyId, isAllowed) =>
+      database.transaction((stores) => writeSenderPermission(stores, companyId, isAllowed)),
+  };
+}
