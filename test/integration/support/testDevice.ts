@@ -48,6 +48,7 @@ export async function createTestDevice(
   const connectivityEvents = createEventSource<boolean>();
   const appState = createEventSource<boolean>();
   const sessionEvents: ('unauthorized' | 'accountDeleted')[] = [];
+  const clock = { skewMs: clockSkewMs };
   let isConnected = true;
   let interceptor: RequestInterceptor | null = null;
 
@@ -70,7 +71,7 @@ export async function createTestDevice(
       if (!isConnected) throw createNetworkError(request);
       return interceptor ? interceptor(request, () => sendOverHttp(request)) : sendOverHttp(request);
     };
-    const getDeviceTimeMs = () => Date.now() + clockSkewMs;
+    const getDeviceTimeMs = () => Date.now() + clock.skewMs;
     const database = await createTestDatabase({ sqlite, homeId: session.user.homeId, getDeviceTimeMs });
     const files = createFileService({ api, database, adapters });
     const sync = createSyncService({ api, database, files, adapters });
@@ -82,6 +83,7 @@ export async function createTestDevice(
     session,
     adapters,
     sessionEvents,
+    clock,
     setConnected(isNowConnected: boolean) {
       isConnected = isNowConnected;
       connectivityEvents.emit(isNowConnected);
