@@ -1,0 +1,5 @@
+export interface Haptics {
+  playSelection(): void;
+  playSuccess(): void;
+  playError(): void;
+}

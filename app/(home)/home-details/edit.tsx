@@ -1,0 +1,1 @@
+export { EditHomeScreen as default } from '@/components/home/EditHomeScreen';

@@ -1,0 +1,1 @@
+export { HomeDetailsScreen as default } from '@/components/home/HomeDetailsScreen';

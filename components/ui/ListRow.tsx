@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { ColorName } from '@/config/theme';
+
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import type { Tone } from './tones';
+
+export interface RowContentProps {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Replaces the icon tile, for example with a thumbnail. */
+  leading?: ReactNode;
+  /** Text at the end of the row, such as an amount. */
+  value?: string;
+  /** Non-interactive content at the end of the row, such as a Tag. */
+  trailing?: ReactNode;
+}
+
+export const ROW_CLASS_NAME = 'min-h-row flex-row items-center gap-3 px-3.5 py-2.5';
+
+export function RowContent({
+  title,
+  titleColor,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  value,
+  trailing,
+}: RowContentProps): ReactElement {
+  return (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      <View className="flex-1">
+        <Text variant="row" color={titleColor} numberOfLines={3}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted" numberOfLines={4}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text variant="row" className="max-w-[55%] text-right">
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+    </>
+  );
+}
+
+interface ListRowProps extends RowContentProps {
+  onPress?: () => void;
+  /** By default, a pressable row without `value` or `trailing` has one. */
+  hasChevron?: boolean;
+  /** A separate control beside the pressable area, such as a checkbox. */
+  control?: ReactNode;
+}
+
+export function ListRow({ onPress, hasChevron, control, ...content }: ListRowProps): ReactElement {
+  const isChevronVisible = hasChevron ?? (!content.value && !content.trailing && !control);
+  return (
+    <View className="flex-row items-center">
+      {onPress ? (
+        <Pressable role="button" onPress={() => onPress()} className={`flex-1 active:bg-inset ${ROW_CLASS_NAME}`}>
+          <RowContent {...content} />
+          {isChevronVisible && <Icon name="chevron-forward" size={18} color="muted" />}
+        </Pressable>
+      ) : (
+        <View className={`flex-1 ${ROW_CLASS_NAME}`}>
+          <RowContent {...content} />
+        </View>
+      )}
+      {control && <View className="pr-1.5">{control}</View>}
+    </View>
+  );
+}

@@ -1,0 +1,19 @@
+import type { HomeServices, LocalDependencies } from '@/services/homeServices';
+
+import { createDemoFileService } from './services/demoFileService';
+import { createDemoGeocodeService } from './services/demoGeocodeService';
+import { createDemoScanService } from './services/demoScanService';
+import { createDemoSyncService } from './services/demoSyncService';
+
+/** The demo is given no API client, so it cannot reach the server. */
+export function createDemoServices(base: LocalDependencies): HomeServices {
+  const files = createDemoFileService(base);
+  const sync = createDemoSyncService();
+  const dependencies = { ...base, files, sync };
+  return {
+    files,
+    sync,
+    geocode: createDemoGeocodeService(),
+    scan: createDemoScanService(dependencies),
+  };
+}

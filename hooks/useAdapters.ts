@@ -1,0 +1,11 @@
+import { createContext } from 'react';
+
+import type { Adapters } from '@/adapters/adapters';
+
+import { useRequiredContext } from './useRequiredContext';
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  return useRequiredContext(AdaptersContext, 'AdaptersContext');
+}

@@ -1,0 +1,52 @@
+import type { HomeDatabase, HomeStores } from '@/db/homeDatabase';
+import { t } from '@/i18n';
+import type { Room } from '@/types/records';
+
+export type RoomContentsChoice = 'move' | 'delete';
+
+const MAX_NAME_LENGTH_IN_TITLE = 150;
+
+/** A room photo needs a room, so under "Whole home" it becomes a document. */
+async function convertPhotosToDocuments({ homeId, repositories }: HomeStores, room: Room): Promise<void> {
+  const home = await repositories.home.get(homeId);
+  const title = t('rooms.delete.photoTitle', { name: room.name.slice(0, MAX_NAME_LENGTH_IN_TITLE) });
+  for (const { fileUrl, updatedAt } of await repositories.roomPhoto.list({ roomId: room.id })) {
+    await repositories.document.create({
+      roomId: null,
+      applianceId: null,
+      title,
+      kind: 'other',
+      fileUrl,
+      fileName: `${title}.jpg`,
+      mimeType: 'image/jpeg',
+      amount: null,
+      currency: home?.currency ?? 'GBP',
+      date: null,
+      createdAt: updatedAt,
+    });
+  }
+}
+
+/**
+ * Records that remain keep their `roomId`: a record of a deleted room belongs to "Whole home", and rewriting it
+ * could replace an edit that another device has not synced yet.
+ */
+export function deleteRoom(database: HomeDatabase, roomId: string, contentsChoice: RoomContentsChoice): Promise<void> {
+  return database.transaction(async (stores) => {
+    const { repositories } = stores;
+    const room = await repositories.room.get(roomId);
+    if (!room) return;
+
+    if (contentsChoice === 'move') {
+      await convertPhotosToDocuments(stores, room);
+    } else {
+      for (const { id } of await repositories.document.list({ roomId })) await repositories.document.remove(id);
+      for (const { id } of await repositories.appliance.list({ roomId })) await repositories.appliance.remove(id);
+    }
+    for (const repository of [repositories.roomPhoto, repositories.furnitureItem, repositories.renovationIdea]) {
+      const records = await repository.list({ roomId });
+      await repository.removeMany(records.map(({ id }) => id));
+    }
+    await repositories.room.remove(roomId);
+  });
+}

@@ -1,0 +1,195 @@
+import type { AxiosInstance } from 'axios';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { Adapters } from '@/adapters/adapters';
+import { openDeviceSettings } from '@/db/deviceSettings';
+import { seedDemoHome } from '@/demo/seedDemoHome';
+import { createSerialQueue } from '@/domain/serialQueue';
+import { ApiError, createApiClient } from '@/services/apiClient';
+import { deleteAccount, requestSignInCode, revokeSession, verifySignInCode, type User } from '@/services/auth';
+import { resetViewStores } from '@/stores/resetViewStores';
+
+import {
+  closeHomeSession,
+  eraseHomeSession,
+  openAccountSession,
+  openDemoSession,
+  type HomeSession,
+} from './homeSession';
+
+export interface SessionState {
+  homeSession: HomeSession | null;
+  /** Why the last session ended, when it was not a sign-out. */
+  interruption: { reason: 'expired'; email: string } | { reason: 'accountDeleted' } | null;
+}
+
+export interface SessionManager {
+  store: StoreApi<SessionState>;
+  requestCode(email: string): Promise<void>;
+  signIn(email: string, code: string): Promise<void>;
+  startDemo(): Promise<void>;
+  /** Erases the demo. An account's local copy is erased too, unless it has changes that the server lacks. */
+  signOut(): Promise<void>;
+  /** Deletes the account on the server, then everything on this device. */
+  deleteData(): Promise<void>;
+  dismissInterruption(): Promise<void>;
+}
+
+/** A null user is the demo. `isErasing` makes the next launch finish an erasure that was interrupted. */
+interface StoredSession {
+  user: User | null;
+  isErasing?: boolean;
+}
+
+const SESSION_KEY = 'session';
+
+function getLocalUserKey(email: string): string {
+  return `localUser:${email}`;
+}
+
+/** Resolves once the session of the last launch has been reopened. */
+export async function openSessionManager(adapters: Adapters, baseUrl: string): Promise<SessionManager> {
+  const settings = await openDeviceSettings(adapters.sqlite);
+  const store = createStore<SessionState>(() => ({ homeSession: null, interruption: null }));
+  const publicApi = createApiClient({ baseUrl });
+  const enqueue = createSerialQueue();
+  let accountApi: AxiosInstance | null = null;
+
+  function showSession(homeSession: HomeSession | null, interruption: SessionState['interruption'] = null): void {
+    resetViewStores();
+    store.setState({ homeSession, interruption });
+  }
+
+  function openWithoutToken(user: User | null): Promise<HomeSession> {
+    return user ? openAccountSession(adapters, user, publicApi) : openDemoSession(adapters);
+  }
+
+  async function forgetSession(): Promise<void> {
+    await adapters.notifications.cancelAll();
+    await adapters.tokenStore.remove();
+    await settings.remove(SESSION_KEY);
+  }
+
+  async function eraseSession(session: HomeSession): Promise<void> {
+    await settings.set(SESSION_KEY, { user: session.user, isErasing: true } satisfies StoredSession);
+    await eraseHomeSession(adapters, session);
+    if (session.user) await settings.remove(getLocalUserKey(session.user.email));
+    await forgetSession();
+  }
+
+  /** Ends `session` unless it has already ended, as after a late response. */
+  function endSession(
+    session: HomeSession | null,
+    interruption: SessionState['interruption'],
+    cleanUp: (session: HomeSession) => Promise<void>,
+  ): Promise<void> {
+    return enqueue(async () => {
+      if (!session || session !== store.getState().homeSession) return;
+      accountApi = null;
+      showSession(null, interruption);
+      await cleanUp(session);
+    });
+  }
+
+  async function suspendSession(session: HomeSession): Promise<void> {
+    await closeHomeSession(session);
+    await adapters.tokenStore.remove();
+  }
+
+  async function leaveSession(session: HomeSession): Promise<void> {
+    await session.services.sync.stop();
+    if ((await session.database.listPendingRecordIds()).length === 0) return eraseSession(session);
+    await closeHomeSession(session);
+    await forgetSession();
+  }
+
+  async function startAccount(user: User, token: string): Promise<void> {
+    accountApi = createApiClient({
+      baseUrl,
+      token,
+      onUnauthorized: () => void endSession(session, { reason: 'expired', email: user.email }, suspendSession),
+      onAccountDeleted: () => void endSession(session, { reason: 'accountDeleted' }, eraseSession),
+    });
+    const session = await openAccountSession(adapters, user, accountApi);
+    session.services.sync.start();
+    showSession(session);
+  }
+
+  async function restoreSession(): Promise<void> {
+    const stored = await settings.get<StoredSession>(SESSION_KEY);
+    // The iOS keychain survives a reinstall, while the databases do not.
+    if (!stored) return adapters.tokenStore.remove();
+    if (stored.isErasing) return eraseSession(await openWithoutToken(stored.user));
+    if (!stored.user) return showSession(await openDemoSession(adapters));
+    const token = await adapters.tokenStore.read();
+    if (token) await startAccount(stored.user, token);
+    else showSession(null, { reason: 'expired', email: stored.user.email });
+  }
+
+  async function signIn(email: string, code: string): Promise<void> {
+    const { user, token } = await verifySignInCode(publicApi, email, code);
+    // The same address with another id means that the account of the local copy has been deleted.
+    const localUser = await settings.get<User>(getLocalUserKey(user.email));
+    if (localUser && localUser.id !== user.id) await eraseSession(await openWithoutToken(localUser));
+    await settings.set(getLocalUserKey(user.email), user);
+    // In this order, an interruption cannot pair one account's token with another's database.
+    await adapters.tokenStore.remove();
+    await settings.set(SESSION_KEY, { user } satisfies StoredSession);
+    await adapters.tokenStore.write(token);
+    await startAccount(user, token);
+  }
+
+  async function startDemo(): Promise<void> {
+    await settings.set(SESSION_KEY, { user: null, isErasing: true } satisfies StoredSession);
+    const session = await openDemoSession(adapters);
+    const { database, services } = session;
+    const { timeZone } = adapters.system.getLocale();
+    try {
+      await seedDemoHome({
+        database,
+        repositories: database.repositories,
+        files: services.files,
+        adapters,
+        now: new Date(),
+        timeZone,
+      });
+    } catch (error) {
+      await eraseSession(session);
+      throw error;
+    }
+    await settings.set(SESSION_KEY, { user: null } satisfies StoredSession);
+    showSession(session);
+  }
+
+  async function signOut(): Promise<void> {
+    const api = accountApi;
+    await endSession(store.getState().homeSession, null, leaveSession);
+    // Signing out works offline: a token that could not be revoked is deleted here and expires on the server.
+    if (api) void Promise.allSettled([revokeSession(api)]);
+  }
+
+  async function deleteData(): Promise<void> {
+    const { homeSession } = store.getState();
+    try {
+      if (accountApi) await deleteAccount(accountApi);
+    } catch (error) {
+      if (!(error instanceof ApiError && error.code === 'account_deleted')) throw error;
+    }
+    await endSession(homeSession, homeSession?.user ? { reason: 'accountDeleted' } : null, eraseSession);
+  }
+
+  await enqueue(restoreSession);
+  return {
+    store,
+    requestCode: (email) => requestSignInCode(publicApi, email),
+    signIn: (email, code) => enqueue(() => signIn(email, code)),
+    startDemo: () => enqueue(startDemo),
+    signOut,
+    deleteData,
+    dismissInterruption: () =>
+      enqueue(async () => {
+        await forgetSession();
+        showSession(null);
+      }),
+  };
+}
