@@ -15,19 +15,19 @@ export function getPendingIdsKey(database: HomeDatabase): QueryKey {
   return ['records', database.name, 'pendingIds'];
 }
 
+export async function refetchQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  // Invalidation alone would reuse a first fetch that began before the change.
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
 /** Keeps the record queries of `database` current. The returned function stops that and drops their cached results. */
 export function subscribeToRecordChanges(database: HomeDatabase, queryClient: QueryClient): () => void {
-  async function refetchQueries(queryKey: QueryKey): Promise<void> {
-    // Invalidation alone would reuse a first fetch that began before the write.
-    await queryClient.cancelQueries({ queryKey });
-    await queryClient.invalidateQueries({ queryKey });
-  }
-
   const unsubscribe = database.subscribe(({ types }) => {
-    void refetchQueries(getPendingIdsKey(database));
+    void refetchQueries(queryClient, getPendingIdsKey(database));
     // Deleting or restoring a room changes what "Whole home" contains, for every type.
-    if (types.has('room')) void refetchQueries(['records', database.name]);
-    else types.forEach((type) => void refetchQueries(getRecordsKey(database, type)));
+    if (types.has('room')) void refetchQueries(queryClient, ['records', database.name]);
+    else types.forEach((type) => void refetchQueries(queryClient, getRecordsKey(database, type)));
   });
 
   return () => {
