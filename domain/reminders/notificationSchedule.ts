@@ -11,6 +11,10 @@ export interface NotificationEntry {
   fireAt: Date;
 }
 
+export function getFireAt({ dueAt, leadMinutes }: Pick<Reminder, 'dueAt' | 'leadMinutes'>): Date {
+  return new Date(Date.parse(dueAt) - leadMinutes * MS_PER_MINUTE);
+}
+
 /** Lists the nearest notifications whose time, `dueAt − leadMinutes`, is still ahead. */
 export function buildNotificationSchedule(
   reminders: readonly Reminder[],
@@ -20,7 +24,7 @@ export function buildNotificationSchedule(
   return listUpcomingOccurrences(reminders, { now, timeZone })
     .map((occurrence) => ({
       occurrence,
-      fireAt: new Date(Date.parse(occurrence.dueAt) - occurrence.reminder.leadMinutes * MS_PER_MINUTE),
+      fireAt: getFireAt({ dueAt: occurrence.dueAt, leadMinutes: occurrence.reminder.leadMinutes }),
     }))
     .filter(({ fireAt }) => fireAt > now)
     .sort((left, right) => left.fireAt.getTime() - right.fireAt.getTime())

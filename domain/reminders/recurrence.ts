@@ -21,17 +21,19 @@ export function isRepeating({ repeat }: Pick<Reminder, 'repeat'>): boolean {
   return repeat !== 'none';
 }
 
+export function getOccurrenceDate(rule: RepeatRule, startDate: string, occurrenceIndex: number): string {
+  const { weeks, months } = REPEAT_STEPS[rule.repeat];
+  const stepCount = occurrenceIndex * rule.repeatInterval;
+  return shiftDate(startDate, { weeks: weeks * stepCount, months: months * stepCount });
+}
+
 /**
  * Every occurrence is counted from the series start on the home's clock, so that a short month,
  * a clock change or a moved occurrence does not shift the later ones.
  */
 export function createSeriesSchedule(series: Series, timeZone: string): SeriesSchedule {
   const start = toLocalDateTime(series.seriesStartAt, timeZone);
-  const { weeks, months } = REPEAT_STEPS[series.repeat];
-  const getDate = (occurrenceIndex: number): string => {
-    const stepCount = occurrenceIndex * series.repeatInterval;
-    return shiftDate(start.date, { weeks: weeks * stepCount, months: months * stepCount });
-  };
+  const getDate = (occurrenceIndex: number): string => getOccurrenceDate(series, start.date, occurrenceIndex);
   return {
     getDate,
     getDueAt: (occurrenceIndex) => toInstant({ date: getDate(occurrenceIndex), time: start.time }, timeZone),

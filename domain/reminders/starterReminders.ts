@@ -43,3 +43,8 @@ export function listStarterReminders(fixtures: readonly Fixture[], reminders: re
     return isPlanned || (fixtureKind && !fixture) ? [] : [{ key, title, roomId: fixture?.roomId ?? null, ...rule }];
   });
 }
+
+export function findStarterFields(key: string | undefined): (RepeatRule & { title: string }) | undefined {
+  const rule = STARTER_RULES.find((candidate) => candidate.key === key);
+  return rule && { title: t(`plan.starters.${rule.key}`), repeat: rule.repeat, repeatInterval: rule.repeatInterval };
+}

@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/components/home/MoreScreen';
+export { ChatScreen as default } from '@/components/chat/ChatScreen';
