@@ -6,11 +6,22 @@ import { z } from 'zod';
 import { getMedian } from '../src/adapters/tesseract/statistics.js';
 import { createTesseractEngine } from '../src/adapters/tesseract/tesseractEngine.js';
 import { createTesseractTextRecognizer } from '../src/adapters/tesseractTextRecognizer.js';
-import { recognizeReceipt } from '../src/modules/ocr/recognizeReceipt.js';
+import { recognizeReceipt, type ReceiptFields } from '../src/modules/ocr/recognizeReceipt.js';
+
+const CONCURRENCY = 2;
 
 const labelsSchema = z.array(
   z.object({ file: z.string(), amount: z.number().nullable(), date: z.string().nullable(), locale: z.string() }),
 );
+
+type Label = z.infer<typeof labelsSchema>[number];
+
+interface Evaluation {
+  label: Label;
+  fields: ReceiptFields;
+  duration: number;
+  plainDuration: number;
+}
 
 function classifyOutcome(actual: unknown, expected: unknown): 'right' | 'wrong' | 'empty' {
   if ((actual ?? null) === expected) return 'right';
@@ -22,41 +33,45 @@ async function measureDuration<Result>(operation: () => Promise<Result>): Promis
   return [await operation(), performance.now() - startTime];
 }
 
-async function evaluateDirectory(directory: string): Promise<void> {
-  const labels = labelsSchema.parse(JSON.parse(await readFile(path.join(directory, 'labels.json'), 'utf8')));
-  const textRecognizer = createTesseractTextRecognizer({ workerCount: 1 });
+/** Takes labels from the shared `queue` until it is empty, timing both pipelines on each receipt in turn. */
+async function evaluateQueue(directory: string, queue: Label[]): Promise<Evaluation[]> {
+  const textRecognizer = createTesseractTextRecognizer({ workerCount: 1, timeoutMs: 600_000 });
   const plainEngine = await createTesseractEngine('eng');
-  const counts = { amount: { right: 0, wrong: 0, empty: 0 }, date: { right: 0, wrong: 0, empty: 0 } };
-  const durations: number[] = [];
-  const plainDurations: number[] = [];
+  const evaluations: Evaluation[] = [];
   try {
-    for (const label of labels) {
-      const filePath = path.join(directory, label.file);
-      const [fields, duration] = await measureDuration(() =>
-        recognizeReceipt(textRecognizer, {
-          document: { path: filePath, format: 'image' },
-          locale: label.locale,
-          now: new Date(),
-        }),
+    for (let label = queue.shift(); label; label = queue.shift()) {
+      const document = { path: path.join(directory, label.file), format: 'image' } as const;
+      const request = { document, locale: label.locale, now: new Date() };
+      const [fields, duration] = await measureDuration(() => recognizeReceipt(textRecognizer, request));
+      const [, plainDuration] = await measureDuration(() => plainEngine.recognize(document.path));
+      evaluations.push({ label, fields, duration, plainDuration });
+      console.log(
+        `${label.file}: amount ${fields.amount ?? '-'} (${classifyOutcome(fields.amount, label.amount)}), ` +
+          `date ${fields.date ?? '-'} (${classifyOutcome(fields.date, label.date)}), ` +
+          `${duration.toFixed(0)} ms, plain ${plainDuration.toFixed(0)} ms`,
       );
-      const [, plainDuration] = await measureDuration(() => plainEngine.recognize(filePath));
-      durations.push(duration);
-      plainDurations.push(plainDuration);
-      for (const field of ['amount', 'date'] as const) {
-        const outcome = classifyOutcome(fields[field], label[field]);
-        counts[field][outcome]++;
-        if (outcome !== 'right') {
-          console.log(`${label.file}: ${field} is ${fields[field] ?? 'empty'}, expected ${label[field] ?? 'none'}`);
-        }
-      }
     }
   } finally {
     await Promise.all([textRecognizer.close(), plainEngine.terminate()]);
   }
-  const [median, plainMedian] = [getMedian(durations), getMedian(plainDurations)];
+  return evaluations;
+}
+
+async function evaluateDirectory(directory: string): Promise<void> {
+  const queue = labelsSchema.parse(JSON.parse(await readFile(path.join(directory, 'labels.json'), 'utf8')));
+  const evaluations = (
+    await Promise.all(Array.from({ length: CONCURRENCY }, () => evaluateQueue(directory, queue)))
+  ).flat();
+  const counts = { amount: { right: 0, wrong: 0, empty: 0 }, date: { right: 0, wrong: 0, empty: 0 } };
+  for (const { fields, label } of evaluations) {
+    counts.amount[classifyOutcome(fields.amount, label.amount)]++;
+    counts.date[classifyOutcome(fields.date, label.date)]++;
+  }
+  const median = getMedian(evaluations.map(({ duration }) => duration));
+  const plainMedian = getMedian(evaluations.map(({ plainDuration }) => plainDuration));
   console.table(counts);
   console.log(
-    `Median of ${labels.length} receipts: ${median.toFixed(0)} ms; one plain Tesseract pass: ` +
+    `Median of ${evaluations.length} receipts: ${median.toFixed(0)} ms; one plain Tesseract pass: ` +
       `${plainMedian.toFixed(0)} ms; ratio: ${(median / plainMedian).toFixed(2)}`,
   );
 }

@@ -17,6 +17,11 @@ describe('receipts', () => {
     ['a split payment', 'Total 70.00 | Gift card 25.00 | Visa 45.00', 70],
     ['savings', 'Paint 42.00 | Total savings 55.00 | Total to pay £42.00 | Visa £42.00', 42],
     ['a discount below the total', 'Total 50.00 | Discount -5.00 | Total 45.00 | Card 45.00', 45],
+    ['a total after a discount', 'Total 50.00 | Total after discount 45.00', 45],
+    ['an amount paid above the total', 'Total 12.00 | Amount paid 20.00 | Change 8.00', 12],
+    ['only an amount paid', 'Boiler service | Total paid £95.00', 95],
+    ['shipping below a gross total', 'Total incl. VAT 100.00 | Shipping 5.00 | Total 105.00', 105],
+    ['tax in the label of the amount due', 'Te betalen incl. btw € 242,00', 242],
     ['a tip', 'Total 40.00 | Tip 6.00 | Total 46.00', 46],
     ['suggested tips', 'Total $40.00 | Suggested tip 20% $8.00 Total $48.00', 40],
     ['a deposit', 'Total 1,200.00 | Deposit paid 200.00 | Balance due 1,000.00', 1200],
@@ -36,6 +41,10 @@ describe('receipts', () => {
     ['a date on the total line', 'Total 19.99 12.03.2024', 19.99],
   ])('the total is found with %s', (_name, text, expected) => {
     expect(extractFromPasses(text).value).toBe(expected);
+  });
+
+  test('a refund gives no amount', () => {
+    expect(extractFromPasses('Total -20.00 | Card -20.00').value).toBeUndefined();
   });
 
   test('a text layer may state a total without decimals', () => {

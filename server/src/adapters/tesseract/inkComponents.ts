@@ -24,12 +24,28 @@ async function createInkMask(image: GrayscaleImage): Promise<Uint8Array> {
   return mask;
 }
 
+/** Erases barcode bars, table rules and paper edges, which would absorb every glyph that touches them. */
+function eraseVerticalLines(mask: Uint8Array, width: number, minLength: number): void {
+  const runLengths = new Uint32Array(width);
+  for (let index = 0; index < mask.length + width; index++) {
+    const x = index % width;
+    const runLength = runLengths[x] ?? 0;
+    if (mask[index] === 1) {
+      runLengths[x] = runLength + 1;
+    } else if (runLength > 0) {
+      if (runLength >= minLength) for (let step = 1; step <= runLength; step++) mask[index - step * width] = 0;
+      runLengths[x] = 0;
+    }
+  }
+}
+
 /** Returns the components of an image with a white background, ordered by `top`. */
-export async function findInkComponents(source: GrayscaleImage): Promise<InkComponent[]> {
+export async function findInkComponents(source: GrayscaleImage, maxStrokeLength: number): Promise<InkComponent[]> {
   // The blur joins the dots of thermal and dot-matrix print.
   const image = await toGrayscaleImage(openImage(source).blur(1));
   const { pixels, width } = image;
   const unvisited = await createInkMask(image);
+  eraseVerticalLines(unvisited, width, maxStrokeLength);
   const components: InkComponent[] = [];
   const stack: number[] = [];
   const visitPixel = (index: number): void => {

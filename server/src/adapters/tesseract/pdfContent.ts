@@ -20,6 +20,8 @@ export interface PdfContent {
 const MAX_EMBEDDED_IMAGE_PIXELS = 50_000_000;
 const LEADING_PAGE_COUNT = 8;
 const TRAILING_PAGE_COUNT = 2;
+const MAX_LINE_COUNT = 600;
+const MAX_LINE_LENGTH = 250;
 const MIN_TEXT_LAYER_LENGTH = 60;
 
 /** Orders the text by position, since a PDF may draw a table's labels and its amounts column by column. */
@@ -65,6 +67,15 @@ async function findScannedPage(pdf: PdfDocument): Promise<Sharp | null> {
   return sharp(data, { raw: { width, height, channels } });
 }
 
+/** Bounds the work of the rules, which run on the server's event loop. Dates stand early and totals late. */
+function truncateText(text: string): string {
+  return text
+    .split('\n')
+    .filter((_, index, lines) => index < MAX_LINE_COUNT / 2 || index >= lines.length - MAX_LINE_COUNT / 2)
+    .map((line) => line.slice(0, MAX_LINE_LENGTH))
+    .join('\n');
+}
+
 export async function readPdfContent(content: Uint8Array): Promise<PdfContent> {
   const pdf = await getDocumentProxy(new Uint8Array(content), {
     maxImageSize: MAX_EMBEDDED_IMAGE_PIXELS,
@@ -75,7 +86,10 @@ export async function readPdfContent(content: Uint8Array): Promise<PdfContent> {
       (pageNumber) => pageNumber <= LEADING_PAGE_COUNT || pageNumber > pdf.numPages - TRAILING_PAGE_COUNT,
     );
     const text = (await Promise.all(pageNumbers.map((pageNumber) => readPageText(pdf, pageNumber)))).join('\n');
-    return { text, scannedPage: text.length < MIN_TEXT_LAYER_LENGTH ? await findScannedPage(pdf) : null };
+    return {
+      text: truncateText(text),
+      scannedPage: text.length < MIN_TEXT_LAYER_LENGTH ? await findScannedPage(pdf) : null,
+    };
   } finally {
     await pdf.destroy();
   }

@@ -11,7 +11,13 @@ export type EngineProvider = (language: TesseractLanguage) => Promise<Tesseract.
 
 interface RowPass extends RenderOptions {
   language: TesseractLanguage;
-  mode: Tesseract.PSM;
+}
+
+interface PagePass {
+  language: TesseractLanguage;
+  widthScale: number;
+  heightScale: number;
+  blurSigma?: number;
 }
 
 interface RecognizedRow {
@@ -25,15 +31,15 @@ interface RecognizedPage {
   rows: RecognizedRow[];
 }
 
-const { SINGLE_LINE, RAW_LINE, SINGLE_BLOCK } = Tesseract.PSM;
+const { SINGLE_LINE, SINGLE_BLOCK } = Tesseract.PSM;
 
 // Every model reads Latin letters and digits. Varying the model as well as the image decorrelates the errors.
-const FIRST_PASS: RowPass = { language: 'eng', mode: SINGLE_LINE, widthScale: 1.2, gamma: 1, margin: 8 };
-const FURTHER_PASSES: (RowPass | 'wholePage')[] = [
-  { language: 'spa', mode: RAW_LINE, widthScale: 1.3, gamma: 1, margin: 4 },
-  'wholePage',
-  { language: 'deu', mode: SINGLE_LINE, widthScale: 1.1, gamma: 1.4, margin: 8, blurSigma: 1 },
-  { language: 'eng', mode: RAW_LINE, widthScale: 1.5, gamma: 0.75, margin: 4 },
+const FIRST_PASS: RowPass = { language: 'eng', widthScale: 1.2, gamma: 1 };
+const FURTHER_PASSES: (RowPass | PagePass)[] = [
+  { language: 'deu', widthScale: 1.1, gamma: 1.4, blurSigma: 1 },
+  { language: 'eng', widthScale: 0.95, heightScale: 0.8 },
+  { language: 'deu', widthScale: 1.1, heightScale: 1, blurSigma: 0.9 },
+  { language: 'fra', widthScale: 1.5, gamma: 0.75 },
 ];
 
 /** Further passes skip the rows that the first pass read as prose. */
@@ -57,7 +63,7 @@ async function recognizeRows(
   pass: RowPass,
   getEngine: EngineProvider,
 ): Promise<RecognizedRow[]> {
-  const engine = await prepareEngine(getEngine, pass.language, pass.mode);
+  const engine = await prepareEngine(getEngine, pass.language, SINGLE_LINE);
   const results: RecognizedRow[] = [];
   for (const row of rows) {
     const { data } = await engine.recognize(await renderRow(page, row, pass));
@@ -67,10 +73,11 @@ async function recognizeRows(
 }
 
 /** Leaves the layout analysis to Tesseract, which finds rows that touch a barcode, a stamp or a fold. */
-async function recognizeWholePage(page: GrayscaleImage, getEngine: EngineProvider): Promise<string> {
-  const engine = await prepareEngine(getEngine, 'eng', SINGLE_BLOCK);
+async function recognizeWholePage(page: GrayscaleImage, pass: PagePass, getEngine: EngineProvider): Promise<string> {
+  const engine = await prepareEngine(getEngine, pass.language, SINGLE_BLOCK);
   const image = await openImage(page)
-    .resize(Math.ceil(page.width * 0.95), Math.ceil(page.height * 0.8), { fit: 'fill' })
+    .resize(Math.ceil(page.width * pass.widthScale), Math.ceil(page.height * pass.heightScale), { fit: 'fill' })
+    .blur(pass.blurSigma ?? false)
     .toColourspace('b-w')
     .png({ compressionLevel: 0 })
     .toBuffer();
@@ -115,8 +122,8 @@ export async function* generatePasses(
   const relevantRows = rows.filter(({ text }) => RELEVANT_ROW.test(text)).map(({ row }) => row);
   for (const pass of FURTHER_PASSES) {
     const text =
-      pass === 'wholePage'
-        ? await recognizeWholePage(page, getEngine)
+      'heightScale' in pass
+        ? await recognizeWholePage(page, pass, getEngine)
         : joinRows(await recognizeRows(page, relevantRows, pass, getEngine));
     yield { text, isExact: false };
   }

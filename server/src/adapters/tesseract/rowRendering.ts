@@ -7,8 +7,6 @@ export interface RenderOptions {
   widthScale: number;
   /** Above 1 it thickens the strokes, below 1 it thins them. */
   gamma: number;
-  /** White border in pixels above and below the row. */
-  margin: number;
   blurSigma?: number;
 }
 
@@ -17,10 +15,11 @@ interface Span {
   end: number;
 }
 
+const ROW_MARGIN = 8;
 const ASCENT = Math.round(PAGE_GLYPH_HEIGHT * 1.15);
 const DESCENT = Math.round(PAGE_GLYPH_HEIGHT * 0.25);
 /** Includes punctuation and faint glyphs at the ends of a run. */
-const RUN_PADDING = PAGE_GLYPH_HEIGHT * 0.7;
+const RUN_PADDING = PAGE_GLYPH_HEIGHT;
 const MAX_GLYPH_WIDTH = PAGE_GLYPH_HEIGHT * 0.75;
 
 /** Returns the run's padded x range, which ends halfway to a close neighbour so that no glyph appears twice. */
@@ -61,12 +60,12 @@ export function renderRow(page: GrayscaleImage, row: TextRow, options: RenderOpt
     renderRun(page, run, getRunSpan(run, row[index - 1], row[index + 1]), options),
   );
   const width = images.reduce((sum, image) => sum + image.width, 0);
-  const height = ASCENT + DESCENT + options.margin * 2;
+  const height = ASCENT + DESCENT + ROW_MARGIN * 2;
   const pixels = new Uint8Array(width * height).fill(255);
   let left = 0;
   for (const image of images) {
     for (let y = 0; y < image.height; y++) {
-      pixels.set(image.pixels.subarray(y * image.width, (y + 1) * image.width), (y + options.margin) * width + left);
+      pixels.set(image.pixels.subarray(y * image.width, (y + 1) * image.width), (y + ROW_MARGIN) * width + left);
     }
     left += image.width;
   }

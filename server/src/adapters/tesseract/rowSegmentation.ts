@@ -25,6 +25,8 @@ interface Link<Item> {
 }
 
 const MAX_GLYPH_COUNT = 8000;
+const MAX_GLYPH_HEIGHT = PAGE_GLYPH_HEIGHT * 3;
+const FRAGMENT_SEARCH_COUNT = 200;
 const MAX_RUN_COUNT = 800;
 const MIN_FITTED_RUN_WIDTH = PAGE_GLYPH_HEIGHT * 4;
 
@@ -53,10 +55,38 @@ function buildChains<Item>(items: Item[], getCost: (from: Item, to: Item) => num
     });
 }
 
+function areFragmentsOfOneGlyph(upper: InkComponent, lower: InkComponent): boolean {
+  const overlap = Math.min(upper.left + upper.width, lower.left + lower.width) - Math.max(upper.left, lower.left);
+  return (
+    overlap > 0 &&
+    Math.max(upper.height, lower.height) >= PAGE_GLYPH_HEIGHT * 0.3 &&
+    Math.max(upper.width, lower.width) <= PAGE_GLYPH_HEIGHT &&
+    lower.top - upper.top - upper.height <= PAGE_GLYPH_HEIGHT * 0.2 &&
+    lower.top + lower.height - upper.top <= PAGE_GLYPH_HEIGHT * 1.2
+  );
+}
+
+/** Joins the stacked parts of glyphs that faded print has broken. `components` is ordered by `top`. */
+function mergeFragments(components: InkComponent[]): InkComponent[] {
+  const merged: InkComponent[] = [];
+  for (const lower of components) {
+    const upper = merged.slice(-FRAGMENT_SEARCH_COUNT).find((other) => areFragmentsOfOneGlyph(other, lower));
+    if (!upper) {
+      merged.push({ ...lower });
+      continue;
+    }
+    const right = Math.max(upper.left + upper.width, lower.left + lower.width);
+    upper.left = Math.min(upper.left, lower.left);
+    upper.width = right - upper.left;
+    upper.height = Math.max(upper.height, lower.top + lower.height - upper.top);
+    upper.contrast = Math.max(upper.contrast, lower.contrast);
+  }
+  return merged;
+}
+
 function selectGlyphs(components: InkComponent[]): InkComponent[] {
   const candidates = components.filter(
-    ({ width, height }) =>
-      height >= PAGE_GLYPH_HEIGHT * 0.45 && height <= PAGE_GLYPH_HEIGHT * 3 && width <= height * 12,
+    ({ width, height }) => height >= PAGE_GLYPH_HEIGHT * 0.45 && height <= MAX_GLYPH_HEIGHT && width <= height * 12,
   );
   const inkContrast = getQuantile(
     candidates.map(({ contrast }) => contrast),
@@ -138,7 +168,8 @@ function groupRuns(runs: TextRun[]): TextRow[] {
 
 /** Returns the printed rows of a normalized page from top to bottom, each with its runs from left to right. */
 export async function segmentRows(page: GrayscaleImage): Promise<TextRow[]> {
-  const runs = buildChains(selectGlyphs(await findInkComponents(page)), getGlyphLinkCost)
+  const components = await findInkComponents(page, MAX_GLYPH_HEIGHT);
+  const runs = buildChains(selectGlyphs(mergeFragments(components)), getGlyphLinkCost)
     .map(createRun)
     .filter(({ left, right }) => right - left >= PAGE_GLYPH_HEIGHT * 1.2)
     .slice(0, MAX_RUN_COUNT);

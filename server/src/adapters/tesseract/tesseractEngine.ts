@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import Tesseract from 'tesseract.js';
 
-export type TesseractLanguage = 'eng' | 'deu' | 'nld' | 'fra' | 'spa';
+export type TesseractLanguage = 'eng' | 'deu' | 'fra';
 
 /** Starts an engine on the installed language package. It neither downloads nor caches a file. */
 export async function createTesseractEngine(language: TesseractLanguage): Promise<Tesseract.Worker> {

@@ -93,7 +93,7 @@ function sumHeights(glyphs: BoundingBox[]): number {
 
 /** Measures dark text on a white background. Returns null if the image has too few glyphs. */
 export async function measureTextLayout(source: GrayscaleImage): Promise<TextLayout | null> {
-  const components = await findInkComponents(source);
+  const components = await findInkComponents(source, MAX_GLYPH_HEIGHT);
   const horizontalGlyphs = findGlyphs(components);
   const verticalGlyphs = findGlyphs(components.map((component) => rotateComponent(component, source.height)));
   const isVertical = sumHeights(verticalGlyphs) > sumHeights(horizontalGlyphs) * VERTICAL_EVIDENCE_RATIO;

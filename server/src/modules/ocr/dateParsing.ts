@@ -28,7 +28,8 @@ const YEAR = '(?<year>(?:19|20)\\d{2}|\\d{2})(?!\\d|[:.,]\\d\\d(?!\\d))';
 const SEPARATOR = "(?: del? |[ .,/'-]{0,3})";
 
 const NAMED_MONTH_DATES = [
-  new RegExp(`(?<![\\d:])${DAY}${SEPARATOR}${MONTH}${SEPARATOR}${YEAR}`, 'g'),
+  // In "#4 Mar 19, 2017" neither the first number is the day nor the second the year.
+  new RegExp(`(?<!\\d:?|#)${DAY}${SEPARATOR}${MONTH}${SEPARATOR}${YEAR}(?!(?<!\\d{4})[,'.] ?\\d{2,4}(?![\\d:]))`, 'g'),
   // In "Oct01'17" the apostrophe is often recognized as a digit or a letter.
   new RegExp(`(?<![a-z]{2})${MONTH}[ .,/-]{0,2}${DAY}(?:[ .,/'*-]{1,3}|(?<=\\d\\d)[17t](?=\\d\\d ))${YEAR}`, 'g'),
 ];

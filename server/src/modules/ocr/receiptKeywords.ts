@@ -33,6 +33,9 @@ const TAX =
 const TOTAL =
   '[a-z]?[tl1i7]?[o0][tl1i7]a{1,2}[l1i]e?|t[o0]ta?l?|t[o0]t[a-z]l|ttl|[s5]u[mn]{2,3}e|gesamt|importe|montant';
 
+const AMOUNT_DUE =
+  'due|balance|payable|to pay|zu ?(?:be)?zahlen[a-z]*|zahlbetrag|te (?:betalen|voldoen)|a (?:payer|regler|pagar)';
+
 /** The first matching pattern gives a line's role, so qualified totals precede the plain one. */
 const ROLE_PATTERNS: [LineRole, RegExp][] = [
   [
@@ -45,6 +48,7 @@ const ROLE_PATTERNS: [LineRole, RegExp][] = [
       'cha?nge|r[a-z]{1,3}ck ?gel ?d|zuruck|wechselgeld|wisselgeld|terug|retour|rendue?|monnaie|cambio|devolucion|devolver|vuelta',
     ),
   ],
+  ['finalTotal', matchWords(`(?:${TOTAL}) (?:after|nach|na|apres|tras)`)],
   [
     'discount',
     matchWords(
@@ -59,13 +63,13 @@ const ROLE_PATTERNS: [LineRole, RegExp][] = [
   [
     'finalTotal',
     matchWords(
-      `(?:${TOTAL}|amount|[a-z]*betrag|[a-z]*summe|[a-z]*bedrag)\\W.{0,12}\\b(?:in[ck]l?|in[ck]lu[a-z]+|con iva)`,
+      `(?:${TOTAL}|${AMOUNT_DUE}|amount|[a-z]*betrag|[a-z]*summe|[a-z]*bedrag)\\W.{0,12}\\b(?:in[ck]l?|in[ck]lu[a-z]+|con iva)`,
     ),
   ],
   [
     'subtotal',
     matchWords(
-      '[a-z]?[su]?ub[ -]?t[a-z0-9]{1,6}|s[a-z]{0,2}btotal|net amount|taxable',
+      '[a-z]?[su]?ub[ -]?t[a-z0-9]{1,6}|[a-z]{1,3}btot(?:al)?|net amount|taxable',
       `zwischensumme|[a-z]*netto[a-z]*|sous[ -]?total|h\\.?t|hors taxes?|base(?: imponible)?`,
       `(?:ex[ck]?l?[a-z]{0,5}|before|ohne|zonder|sin)\\W{1,3}(?:of )?(?:${TAX})`,
     ),
@@ -78,16 +82,7 @@ const ROLE_PATTERNS: [LineRole, RegExp][] = [
       'tip|gratuity|service|fee|shipping|delivery|trinkgeld|versand[a-z]*|fooi|verzend[a-z]*|pourboire|livraison|frais|propina|envio',
     ),
   ],
-  [
-    'amountDue',
-    matchWords(
-      'due|balance|payable|to pay',
-      'zu ?(?:be)?zahlen[a-z]*|zahlbetrag',
-      'te (?:betalen|voldoen)',
-      'a (?:payer|regler)',
-      'a pagar',
-    ),
-  ],
+  ['amountDue', matchWords(AMOUNT_DUE)],
   [
     'finalTotal',
     matchWords(
@@ -96,13 +91,14 @@ const ROLE_PATTERNS: [LineRole, RegExp][] = [
     ),
   ],
   ['cash', matchWords('cash|tender(?:ed)?|bar(?:geld|zahlung)?|gegeben|contant|kontant|especes?|efectivo|entregado')],
+  ['payment', matchWords('paid|payment|received', 'bezahlt|erhalten', 'betaald|ontvangen', 'paye|regle', 'pagado')],
   ['total', matchWords(TOTAL, 'amount|betrag|bedrag|suma')],
   [
     'payment',
     matchWords(
-      'paid|payment|card|credit|debit|visa|master ?card|maestro|amex|contactless',
-      'bezahlt|[a-z]*karte[a-z]*|girocard|pin(?:nen)?|betaald|ontvangen|bancontact',
-      'paye|carte|cb|cheque|tarjeta|pagado',
+      'card|credit|debit|visa|master ?card|maestro|amex|contactless',
+      '[a-z]*karte[a-z]*|girocard|pin(?:nen)?|bancontact',
+      'carte|cb|cheque|tarjeta',
     ),
   ],
 ];

@@ -72,7 +72,7 @@ function findItemSums(lines: AmountLine[]): number[] {
 
 /** An amount due below the total is the remainder after a deposit or voucher, not the price. */
 function selectTotalLines(lines: AmountLine[]): AmountLine[] {
-  const totals = lines.filter(({ role, amount }) => isTotalRole(role) && amount > 0);
+  const totals = lines.filter(({ role, amount, isNegative }) => isTotalRole(role) && amount > 0 && !isNegative);
   return totals.filter((line) => {
     if (line.role !== 'amountDue') return true;
     const payments = filterByRole(lines.slice(0, lines.indexOf(line)), 'payment', 'cash');
@@ -89,7 +89,8 @@ function findFullPayments(lines: AmountLine[], labelledTotal: number): number[] 
   return filterByRole(lines, 'payment', 'cash')
     .filter((line) => {
       if (line.amount === labelledTotal) return true;
-      if (line.role === 'cash' && (hasChange || line.amount % SMALLEST_BANKNOTE === 0)) return false;
+      if (hasChange || line.isNegative) return false;
+      if (line.role === 'cash' && line.amount % SMALLEST_BANKNOTE === 0) return false;
       return !remainders.some((other) => other !== line && other.amount + line.amount === labelledTotal);
     })
     .map(({ amount }) => amount);
@@ -106,7 +107,6 @@ export function collectTotalEvidence(lines: AmountLine[]): EvidenceByAmount {
   const getAmounts = (selection: AmountLine[]): number[] => selection.map(({ amount }) => amount);
 
   const totals = selectTotalLines(lines);
-  const finalTotals = filterByRole(totals, 'finalTotal', 'amountDue');
   const sums = findAdjustedSums(lines);
   // A total with charges added below it is a subtotal, if the result is printed as a total or as a payment.
   const superseded = sums
@@ -116,14 +116,18 @@ export function collectTotalEvidence(lines: AmountLine[]): EvidenceByAmount {
     })
     .map(({ base }) => base);
 
-  const candidates = finalTotals.length > 0 ? finalTotals : totals;
-  const largest = Math.max(0, ...getAmounts(candidates).filter((amount) => !superseded.includes(amount)));
+  const currentTotals = totals.filter(({ amount }) => !superseded.includes(amount));
+  const finalTotals = filterByRole(currentTotals, 'finalTotal', 'amountDue');
+  const largest = Math.max(0, ...getAmounts(finalTotals.length > 0 ? finalTotals : currentTotals));
   addEvidence('label', [largest]);
   addEvidence('weakLabel', getAmounts(totals));
   addEvidence('superseded', superseded);
-  if (totals.length === 0 && sums.length === 0) addEvidence('weakLabel', getAmounts(filterByRole(lines, 'subtotal')));
+  if (totals.length === 0 && filterByRole(lines, 'tax', 'surcharge').length === 0)
+    addEvidence('weakLabel', getAmounts(filterByRole(lines, 'subtotal')));
 
-  addEvidence('payment', findFullPayments(lines, largest));
+  const payments = findFullPayments(lines, largest);
+  addEvidence('payment', payments);
+  if (totals.length === 0 && new Set(payments).size === 1) addEvidence('weakLabel', payments);
   addEvidence('change', findCashDifferences(lines));
   addEvidence(
     'sum',
