@@ -1,12 +1,12 @@
 import type { ComponentType, Ref } from 'react';
 
 import type { Aim } from '@/domain/scan/marks';
+import type { CaptureFailure } from '@/domain/scan/scanSession';
 
 export type ScanReadiness =
   'ready' | 'unsupported' | 'outdatedSystem' | 'needsInstall' | 'needsPermission' | 'permissionRefused' | 'unknown';
 
 export type Coaching = 'none' | 'moveCloser' | 'moveAway' | 'slowDown' | 'lowLight' | 'lowTexture';
-export type CaptureFailure = 'interrupted' | 'overheated' | 'sceneTooLarge' | 'trackingLost' | 'cameraBusy' | 'unknown';
 
 /** For the "automatic" method only. */
 export interface CaptureHandle {

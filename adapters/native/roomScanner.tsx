@@ -25,7 +25,7 @@ async function getReadiness(): Promise<ScanReadiness> {
 
   const permission = await Camera.getCameraPermissionsAsync().catch(() => null);
   if (!permission) return 'unknown';
-  if (!permission.granted) return permission.status === 'denied' ? 'permissionRefused' : 'needsPermission';
+  if (!permission.granted) return permission.canAskAgain ? 'needsPermission' : 'permissionRefused';
 
   const sensorSupport = await confirmDepthSensor();
   return sensorSupport === 'supported' ? 'ready' : sensorSupport;

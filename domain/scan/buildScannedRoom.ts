@@ -7,7 +7,6 @@ import {
   getMidpoint,
   getOffsetAlongSegment,
   getPointAlongSegment,
-  getPolygonArea,
   getPolygonEdges,
   getRoomPolygon,
   getRoomWalls,
@@ -21,13 +20,11 @@ import {
   type Segment,
   type Wall,
 } from '@/domain/geometry';
+import { getRoundedArea, MAX_DIMENSION_M, MAX_OPENING_COUNT, MIN_DIMENSION_M } from '@/domain/rooms/measurements';
 
 import { ScanError, type CapturedOpening, type RoomCapture, type ScannedOpening, type ScannedRoom } from './capture';
 import { getMinimumRectangle, traceOutline, type BoundingRectangle } from './outline';
 
-const MIN_DIMENSION_M = 0.5;
-const MAX_DIMENSION_M = 50;
-const MAX_OPENING_COUNT = 50;
 const MAX_WALL_COUNT = 500;
 const MIN_WALL_COUNT = 3;
 /** Open-plan rooms lack whole walls, so a complete scan can cover little more than half of its outline. */
@@ -39,7 +36,7 @@ const MIN_OPENING_SIZE_M = 0.1;
 const OUTLINE_TOLERANCE_M = 0.2;
 const RECTANGLE_TOLERANCE_M = 0.003;
 
-export function roundToMillimetres(lengthM: number): number {
+function roundToMillimetres(lengthM: number): number {
   // Adding 0 turns -0 into 0.
   return Math.round(lengthM * 1000) / 1000 + 0;
 }
@@ -173,7 +170,7 @@ export function buildScannedRoom(capture: RoomCapture): ScannedRoom {
     ...rectangle,
     ...shape,
     heightM: heightM >= MIN_DIMENSION_M && heightM <= MAX_DIMENSION_M ? roundToMillimetres(heightM) : null,
-    areaM2: Math.round(getPolygonArea(floorPolygon) * 10) / 10,
+    areaM2: getRoundedArea(shape),
     openings: capture.openings.map((opening) => attachOpening(convertSegment(rectangle, opening), roomWalls)),
     objects: capture.objects.map((object) => ({
       ...object,

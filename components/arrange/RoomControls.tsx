@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Footnote } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import type { ArrangeActions } from '@/hooks/arrange/useArrangeActions';
+import type { Room } from '@/types/records';
+
+import { ControlGroup } from './ControlGroup';
+
+const MOVES = [
+  { name: 'left', icon: 'arrow-back', direction: { x: -1, y: 0 } },
+  { name: 'up', icon: 'arrow-up', direction: { x: 0, y: -1 } },
+  { name: 'down', icon: 'arrow-down', direction: { x: 0, y: 1 } },
+  { name: 'right', icon: 'arrow-forward', direction: { x: 1, y: 0 } },
+] as const;
+const TURN_ANGLES_DEG = [15, 90];
+
+interface RoomControlsProps {
+  room: Room;
+  hasGuides: boolean;
+  actions: ArrangeActions;
+}
+
+export function RoomControls({ room, hasGuides, actions }: RoomControlsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-2.5">
+        <ControlGroup label={t('arrange.move')}>
+          {MOVES.map(({ name, icon, direction }) => (
+            <IconButton
+              key={name}
+              variant="plain"
+              icon={icon}
+              label={t(`arrange.moves.${name}`, { name: room.name })}
+              onPress={() => actions.nudgeRoom(room.id, direction)}
+            />
+          ))}
+        </ControlGroup>
+        <ControlGroup label={t('arrange.turn')}>
+          {TURN_ANGLES_DEG.map((angleDeg) => (
+            <Pressable
+              key={angleDeg}
+              role="button"
+              aria-label={t('arrange.turnBy', { name: room.name, angleDeg })}
+              onPress={() => actions.turnRoom(room.id, angleDeg)}
+              className="min-h-target grow flex-row items-center justify-center gap-1 rounded-full px-2.5 active:bg-inset"
+            >
+              <Icon name="refresh" size={16} />
+              <Text variant="emphasis">{`${angleDeg}°`}</Text>
+            </Pressable>
+          ))}
+        </ControlGroup>
+      </View>
+      <Footnote icon="hand-left-outline" message={t(hasGuides ? 'arrange.roomsHintWithGuide' : 'arrange.roomsHint')} />
+    </>
+  );
+}

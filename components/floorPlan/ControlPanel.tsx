@@ -1,0 +1,19 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useBottomPadding } from '@/components/layout/useBottomPadding';
+import { shadows } from '@/config/theme';
+
+/** A panel under a plan or the camera. It is as tall as its content, and scrolls before it would hide them. */
+export function ControlPanel({ children }: { children: ReactNode }): ReactElement {
+  const paddingBottom = useBottomPadding();
+  return (
+    <View className="max-h-[52%] w-full max-w-content self-center rounded-t-sheet bg-background" style={shadows.panel}>
+      <ScrollView bounces={false}>
+        <View className="gap-3 px-page pt-page" style={{ paddingBottom }}>
+          {children}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
