@@ -6,6 +6,7 @@ import { createFileIndex, type FileIndex } from './fileIndex';
 import { createKeyValues, type KeyValues } from './keyValues';
 import { listPendingRecordIds } from './outbox';
 import { RECORD_TYPES } from './recordRegistry';
+import { reindexIfOutdated } from './reindex';
 import { createRepository, type Repository, type RepositorySettings } from './repository';
 import { createRootScope, createTransactionScope, type DatabaseListener, type Scope } from './scope';
 import { openSyncStore, type SyncStore } from './syncStore';
@@ -61,6 +62,7 @@ export async function openHomeDatabase(options: HomeDatabaseOptions): Promise<Ho
   const connection = await openConnection(sqlite, name);
   const listeners = new Set<DatabaseListener>();
   const scope = createRootScope(connection, (change) => listeners.forEach((listener) => listener(change)));
+  await reindexIfOutdated(scope);
   const syncStore = await openSyncStore(scope);
   const getSyncedTimeMs = (): number => getDeviceTimeMs() + syncStore.getState().clockOffsetMs;
   const settings: RepositorySettings = { homeId, hasOutbox, createId, getSyncedTimeMs };

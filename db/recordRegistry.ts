@@ -16,6 +16,9 @@ function toInstantKey(instant: string): string {
   return Number.isNaN(date.getTime()) ? instant : date.toISOString();
 }
 
+/** Increase this when a definition changes, so that stored records are indexed again. */
+export const INDEX_VERSION = 1;
+
 const RECORD_DEFINITIONS: { [Type in RecordType]: RecordDefinition<RecordByType[Type]> } = {
   home: { getSortKey: (home) => toInstantKey(home.createdAt) },
   room: {
