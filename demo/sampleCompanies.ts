@@ -14,3 +14,6 @@ export const SAMPLE_COMPANIES = {
   plumber: defineCompany(6, 'Riverside Plumbing', 'trades'),
   mover: defineCompany(7, 'Two Oaks Removals', 'movers'),
 };
+
+/** What the demo shares as the resident's e-mail address. */
+export const SAMPLE_EMAIL = 'resident@example.com';

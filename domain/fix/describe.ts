@@ -1,5 +1,9 @@
+import { formatCalendarDate } from '@/domain/dates';
+import { toLocalDateTime } from '@/domain/timeZones';
 import { t } from '@/i18n';
 import type { FixRequest, Room } from '@/types/records';
+
+import { getPayloadPhotoUrls, type FixPayload } from './payload';
 
 const MAX_TITLE_LENGTH = 80;
 
@@ -18,4 +22,23 @@ function formatMetres(lengthM: number): string {
 
 export function formatSharedDimensions(room: Pick<Room, 'widthM' | 'lengthM'>): string {
   return t('fix.payload.dimensions', { width: formatMetres(room.widthM), length: formatMetres(room.lengthM) });
+}
+
+/** Shows an appointment on the home's clock, as Plan does. */
+export function formatAppointment(instant: Date | string, timeZone: string, datePattern = 'EEE d MMM'): string {
+  const { date, time } = toLocalDateTime(instant, timeZone);
+  return `${formatCalendarDate(date, datePattern)}, ${time}`;
+}
+
+/** For example "1 room · 2 photos · address". */
+export function summarizePayload(payload: FixPayload): string {
+  const photoCount = getPayloadPhotoUrls(payload).length;
+  return [
+    t('fix.detail.sharedRooms', { count: payload.rooms.length }),
+    photoCount > 0 && t('fix.sharing.photoCount', { count: photoCount }),
+    payload.address !== undefined && t('fix.detail.sharedAddress'),
+    payload.email !== undefined && t('fix.detail.sharedEmail'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

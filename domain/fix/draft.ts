@@ -1,6 +1,7 @@
 import type { FixRequest, RecordFields } from '@/types/records';
 
-export const MAX_DESCRIPTION_LENGTH = 10_000;
+export const FIX_CATEGORIES = ['plumbing', 'electrical', 'heating', 'roof', 'other'] as const;
+export const SERVICE_TYPES = ['trades', 'cleaning', 'movers'] as const;
 export const MAX_PHOTO_COUNT = 10;
 
 export const DRAFT_STEPS = ['location', 'problem', 'provider', 'sharing'] as const;
@@ -57,6 +58,11 @@ export function selectRecipient(draft: DraftFields, companyId: string | null): P
 /** A company offers one service type, so changing the type clears the company. */
 export function selectServiceType(draft: DraftFields, serviceType: DraftFields['serviceType']): Partial<DraftFields> {
   return serviceType === draft.serviceType ? {} : { serviceType, ...selectRecipient(draft, null) };
+}
+
+export function setRoomShared(draft: DraftFields, roomId: string, isShared: boolean): Partial<DraftFields> {
+  const otherRoomIds = draft.sharedRoomIds.filter((id) => id !== roomId);
+  return { sharedRoomIds: isShared ? [...otherRoomIds, roomId] : otherRoomIds };
 }
 
 /** Returns the step at which a saved draft reopens. */

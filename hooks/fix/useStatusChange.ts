@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAction, type Action } from '@/hooks/useAction';
+import { useHomeSession } from '@/hooks/useHomeSession';
+import { getFixErrorMessage } from '@/services/fix/errorMessages';
+import type { StatusChange } from '@/services/fix/localStatus';
+import { showToast } from '@/stores/toastStore';
+
+export function useStatusChange(id: string): Action<StatusChange> {
+  const { t } = useTranslation();
+  const { fixRequests } = useHomeSession().services;
+  return useAction((change: StatusChange) => fixRequests.changeStatus(id, change), {
+    onSuccess(_result, { status }) {
+      if (status === 'scheduled') showToast({ message: t('fix.schedule.done') });
+    },
+    onError: (error) => showToast({ message: getFixErrorMessage(error), isError: true }),
+  });
+}
