@@ -3,6 +3,8 @@ export interface PickedFile {
   uri: string;
   name: string | null;
   sizeBytes: number | null;
+  /** Known for photos from the camera and the library. */
+  pixelCount?: number;
 }
 
 /** A cancelled picker resolves with no files. */

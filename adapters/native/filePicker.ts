@@ -9,6 +9,7 @@ function getPickedFiles({ assets }: ImagePicker.ImagePickerResult): PickedFile[]
     uri: asset.uri,
     name: asset.fileName ?? null,
     sizeBytes: asset.fileSize ?? null,
+    pixelCount: asset.width * asset.height,
   }));
 }
 

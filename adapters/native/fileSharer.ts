@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { sanitizeFileName } from '@/domain/fileNames';
 
@@ -9,6 +11,7 @@ import type { FileSharer, OutgoingFile } from '../fileSharer';
 const A4_PAGE_POINTS = { width: 595, height: 842 };
 /** iOS ignores the stylesheet's page margins. */
 const IOS_MARGINS_POINTS = { top: 36, right: 36, bottom: 36, left: 36 };
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 /** The receiving app may read the copy after the share sheet has closed, so it stays until the next one replaces it. */
 async function createNamedCopy({ source, fileName }: OutgoingFile): Promise<File> {
@@ -33,7 +36,17 @@ async function shareFile(file: OutgoingFile): Promise<void> {
 
 export const nativeFileSharer: FileSharer = {
   shareFile,
-  openFile: shareFile,
+
+  async openFile(file) {
+    // On iOS the share sheet lists the apps that can open the file.
+    if (Platform.OS !== 'android') return shareFile(file);
+    const copy = await createNamedCopy(file);
+    await startActivityAsync('android.intent.action.VIEW', {
+      data: copy.contentUri,
+      type: file.mimeType,
+      flags: FLAG_GRANT_READ_URI_PERMISSION,
+    });
+  },
 
   async shareHtmlAsPdf(html, fileName) {
     const { uri } = await printToFileAsync({ html, ...A4_PAGE_POINTS, margins: IOS_MARGINS_POINTS });

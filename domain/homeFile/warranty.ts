@@ -1,0 +1,22 @@
+import { differenceInCalendarDays, format, parseISO, subDays } from 'date-fns';
+
+export const WARRANTY_REMINDER_LEAD_DAYS = 30;
+
+export type WarrantyStatus =
+  { kind: 'unknown' | 'expired' } | { kind: 'covered' | 'endingSoon'; remainingDayCount: number };
+
+/** Both arguments are `YYYY-MM-DD`. The end date is the last day of cover. */
+export function getWarrantyStatus(warrantyEnd: string | null, today: string): WarrantyStatus {
+  if (warrantyEnd === null) return { kind: 'unknown' };
+  const remainingDayCount = differenceInCalendarDays(parseISO(warrantyEnd), parseISO(today));
+  if (remainingDayCount < 0) return { kind: 'expired' };
+  return { kind: remainingDayCount <= WARRANTY_REMINDER_LEAD_DAYS ? 'endingSoon' : 'covered', remainingDayCount };
+}
+
+export function getWarrantyReminderDate(warrantyEnd: string): string {
+  return format(subDays(parseISO(warrantyEnd), WARRANTY_REMINDER_LEAD_DAYS), 'yyyy-MM-dd');
+}
+
+export function getRemainingFraction(purchaseDate: string, warrantyEnd: string, remainingDayCount: number): number {
+  return remainingDayCount / Math.max(1, differenceInCalendarDays(parseISO(warrantyEnd), parseISO(purchaseDate)));
+}

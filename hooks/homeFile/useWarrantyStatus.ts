@@ -1,0 +1,7 @@
+import { format } from 'date-fns';
+
+import { getWarrantyStatus, type WarrantyStatus } from '@/domain/homeFile/warranty';
+
+export function useWarrantyStatus(warrantyEnd: string | null): WarrantyStatus {
+  return getWarrantyStatus(warrantyEnd, format(new Date(), 'yyyy-MM-dd'));
+}
