@@ -15,7 +15,7 @@ export interface TesseractPoolOptions {
 export function createTesseractTextRecognizer({
   workerCount = Math.min(4, Math.max(1, Math.floor(availableParallelism() / 2))),
   queueLimit = workerCount * 4,
-  timeoutMs = 60_000,
+  timeoutMs = 80_000,
 }: TesseractPoolOptions = {}): TextRecognizer {
   const workers = new Set<WorkerProcess>();
   const idleWorkers: WorkerProcess[] = [];

@@ -64,12 +64,13 @@ async function recognizeRows(
   getEngine: EngineProvider,
 ): Promise<RecognizedRow[]> {
   const engine = await prepareEngine(getEngine, pass.language, SINGLE_LINE);
-  const results: RecognizedRow[] = [];
-  for (const row of rows) {
-    const { data } = await engine.recognize(await renderRow(page, row, pass));
-    results.push({ row, text: data.text.trim(), confidence: data.confidence });
-  }
-  return results;
+  // The engine's thread takes jobs in turn. Queueing them all keeps it from idling between rows.
+  return Promise.all(
+    rows.map(async (row) => {
+      const { data } = await engine.recognize(await renderRow(page, row, pass));
+      return { row, text: data.text.trim(), confidence: data.confidence };
+    }),
+  );
 }
 
 /** Leaves the layout analysis to Tesseract, which finds rows that touch a barcode, a stamp or a fold. */
