@@ -20,7 +20,7 @@ function createPlatformProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
-    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/server/', '<rootDir>/test/integration/'],
+    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/server/', '<rootDir>/test/(integration|outages)/'],
     transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
     moduleNameMapper: { '\\.css$': '<rootDir>/test/support/emptyModule.js', ...moduleNameMapper },
     modulePathIgnorePatterns,
@@ -36,7 +36,14 @@ const integrationProject = {
   modulePathIgnorePatterns,
 };
 
+/** Kills the server and restarts a PostgreSQL cluster of its own, so it needs `initdb` and `pg_ctl`. */
+const outagesProject = {
+  ...integrationProject,
+  displayName: 'outages',
+  testMatch: ['<rootDir>/test/outages/**/*.test.ts'],
+};
+
 module.exports = {
-  projects: [createPlatformProject('ios'), createPlatformProject('android'), integrationProject],
+  projects: [createPlatformProject('ios'), createPlatformProject('android'), integrationProject, outagesProject],
   testTimeout: 120_000,
 };

@@ -25,7 +25,8 @@ export default defineConfig({
   },
   globalSetup: './test/e2e/support/buildPreview.ts',
   webServer: {
-    command: `expo start dev --dev-client --no-dev --port ${previewPort}`,
+    command: `npx expo start dev --dev-client --no-dev --port ${previewPort}`,
+    cwd: __dirname,
     url: `${previewUrl}/status`,
     env: { CI: '1', EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' },
     reuseExistingServer: process.env.PREVIEW_PORT !== undefined,

@@ -1,7 +1,11 @@
 import type { HomeServices, LocalDependencies } from '@/services/homeServices';
 
+import { createDemoChatService } from './services/chatService';
+import { createDemoCompanyService } from './services/demoCompanyService';
 import { createDemoFileService } from './services/demoFileService';
+import { createDemoFixRequestService } from './services/demoFixRequestService';
 import { createDemoGeocodeService } from './services/demoGeocodeService';
+import { createDemoReceiptService } from './services/demoReceiptService';
 import { createDemoScanService } from './services/demoScanService';
 import { createDemoSyncService } from './services/demoSyncService';
 
@@ -15,5 +19,9 @@ export function createDemoServices(base: LocalDependencies): HomeServices {
     sync,
     geocode: createDemoGeocodeService(),
     scan: createDemoScanService(dependencies),
+    chat: createDemoChatService(dependencies),
+    receipts: createDemoReceiptService(dependencies),
+    companies: createDemoCompanyService(dependencies),
+    fixRequests: createDemoFixRequestService(dependencies),
   };
 }

@@ -1,8 +1,14 @@
 import { seedHome } from './sampleHome';
 import { seedRooms } from './seedRooms';
 import type { DemoSeedContext } from './seedContext';
+import { seedHomeFile } from './seedHomeFile';
+import { seedInbox } from './seedInbox';
+import { seedPlan } from './seedPlan';
 
 export async function seedDemoHome(context: DemoSeedContext): Promise<void> {
   await seedHome(context);
   await seedRooms(context);
+  await seedPlan(context);
+  await seedHomeFile(context);
+  await seedInbox(context);
 }

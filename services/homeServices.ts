@@ -3,8 +3,12 @@ import type { AxiosInstance } from 'axios';
 import type { Adapters } from '@/adapters/adapters';
 import type { HomeDatabase } from '@/db/homeDatabase';
 
+import { createChatService, type ChatService } from './chat/chatService';
 import { createFileService, type FileService } from './files';
+import { createFixRequestService, type FixRequestService } from './fix/fixRequestService';
 import { createGeocodeService, type GeocodeService } from './geocode';
+import { createReceiptService, type ReceiptService } from './homeFile/receiptService';
+import { createCompanyService, type CompanyService } from './inbox/companyService';
 import { createScanService, type ScanService } from './scan/scanService';
 import { createSyncService, type SyncService } from './sync';
 
@@ -14,6 +18,10 @@ export interface HomeServices {
   sync: SyncService;
   geocode: GeocodeService;
   scan: ScanService;
+  chat: ChatService;
+  receipts: ReceiptService;
+  companies: CompanyService;
+  fixRequests: FixRequestService;
 }
 
 export interface LocalDependencies {
@@ -30,5 +38,9 @@ export function createAccountServices(base: LocalDependencies & { api: AxiosInst
     sync,
     geocode: createGeocodeService(dependencies),
     scan: createScanService(dependencies),
+    chat: createChatService(dependencies),
+    receipts: createReceiptService(dependencies),
+    companies: createCompanyService(dependencies),
+    fixRequests: createFixRequestService(dependencies),
   };
 }

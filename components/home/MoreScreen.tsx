@@ -8,16 +8,24 @@ import { RowGroup } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Tile } from '@/components/ui/Tile';
+import { useFixSummary } from '@/hooks/fix/useFixSummary';
 import { useRecordCount } from '@/hooks/records';
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
+  const fixSummary = useFixSummary();
   const ideaCount = useRecordCount('renovationIdea').data ?? 0;
   const itemCount = useRecordCount('furnitureItem').data ?? 0;
   return (
     <TabScreen title={t('home.tabs.more')}>
       <View className="flex-row flex-wrap gap-2.5">
-        <Tile icon="build-outline" tone="danger" title={t('home.more.fix')} onPress={() => router.push('/fix')} />
+        <Tile
+          icon="build-outline"
+          tone="danger"
+          title={t('home.more.fix')}
+          subtitle={fixSummary}
+          onPress={() => router.push('/fix')}
+        />
         <Tile
           icon="color-wand-outline"
           tone="warning"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { FixtureSection } from '@/components/fixtures/FixtureSection';
+import { RoomFileSections } from '@/components/homeFile/RoomFileSections';
 import { useBottomPadding } from '@/components/layout/useBottomPadding';
 import { RowGroup } from '@/components/ui/Card';
 import { Chip, ChipRow } from '@/components/ui/Chip';
@@ -70,6 +71,7 @@ export function RoomSummary({ room, furniture }: { room: Room; furniture: readon
             <Chip icon="color-wand-outline" label={t('home.more.renovate')} onPress={openForRoom('/renovate')} />
           </ChipRow>
         </View>
+        <RoomFileSections roomId={room.id} />
         <FixtureSection roomId={room.id} />
         <Section title={t('rooms.furniture')}>
           <RowGroup>

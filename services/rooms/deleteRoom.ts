@@ -1,10 +1,16 @@
 import type { HomeDatabase, HomeStores } from '@/db/homeDatabase';
 import { t } from '@/i18n';
+import { removeAppliances } from '@/services/homeFile/appliances';
+import { removeDocuments } from '@/services/homeFile/documents';
 import type { Room } from '@/types/records';
 
 export type RoomContentsChoice = 'move' | 'delete';
 
 const MAX_NAME_LENGTH_IN_TITLE = 150;
+
+function getIds(records: readonly { id: string }[]): string[] {
+  return records.map(({ id }) => id);
+}
 
 /** A room photo needs a room, so under "Whole home" it becomes a document. */
 async function convertPhotosToDocuments({ homeId, repositories }: HomeStores, room: Room): Promise<void> {
@@ -40,12 +46,11 @@ export function deleteRoom(database: HomeDatabase, roomId: string, contentsChoic
     if (contentsChoice === 'move') {
       await convertPhotosToDocuments(stores, room);
     } else {
-      for (const { id } of await repositories.document.list({ roomId })) await repositories.document.remove(id);
-      for (const { id } of await repositories.appliance.list({ roomId })) await repositories.appliance.remove(id);
+      await removeDocuments(stores, getIds(await repositories.document.list({ roomId })));
+      await removeAppliances(stores, getIds(await repositories.appliance.list({ roomId })));
     }
     for (const repository of [repositories.roomPhoto, repositories.furnitureItem, repositories.renovationIdea]) {
-      const records = await repository.list({ roomId });
-      await repository.removeMany(records.map(({ id }) => id));
+      await repository.removeMany(getIds(await repository.list({ roomId })));
     }
     await repositories.room.remove(roomId);
   });

@@ -43,10 +43,6 @@ interface StoredSession {
 
 const SESSION_KEY = 'session';
 
-function getLocalUserKey(email: string): string {
-  return `localUser:${email}`;
-}
-
 /** Resolves once the session of the last launch has been reopened. */
 export async function openSessionManager(adapters: Adapters, baseUrl: string): Promise<SessionManager> {
   const settings = await openDeviceSettings(adapters.sqlite);
@@ -73,7 +69,6 @@ export async function openSessionManager(adapters: Adapters, baseUrl: string): P
   async function eraseSession(session: HomeSession): Promise<void> {
     await settings.set(SESSION_KEY, { user: session.user, isErasing: true } satisfies StoredSession);
     await eraseHomeSession(adapters, session);
-    if (session.user) await settings.remove(getLocalUserKey(session.user.email));
     await forgetSession();
   }
 
@@ -128,10 +123,6 @@ export async function openSessionManager(adapters: Adapters, baseUrl: string): P
 
   async function signIn(email: string, code: string): Promise<void> {
     const { user, token } = await verifySignInCode(publicApi, email, code);
-    // The same address with another id means that the account of the local copy has been deleted.
-    const localUser = await settings.get<User>(getLocalUserKey(user.email));
-    if (localUser && localUser.id !== user.id) await eraseSession(await openWithoutToken(localUser));
-    await settings.set(getLocalUserKey(user.email), user);
     // In this order, an interruption cannot pair one account's token with another's database.
     await adapters.tokenStore.remove();
     await settings.set(SESSION_KEY, { user } satisfies StoredSession);

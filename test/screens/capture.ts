@@ -1,0 +1,39 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { expect, test as base } from '../e2e/support/fixtures';
+
+const SETTLING_TIME_MS = 700;
+/** Messages of Chromium and of the test's own settings, which the app cannot prevent. */
+const ENVIRONMENT_MESSAGE_PATTERN = /GL Driver Message|Failed to load resource|Reduced motion setting is enabled/;
+
+export const LONG_NAME = 'Grandmother’s south-facing conservatory and breakfast room with the piano';
+
+async function listSeriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`),
+    );
+}
+
+/** `capture(name)` saves screenshots/<size>/<name>.png and checks the screen's accessibility. */
+export const test = base.extend<{ capture: (name: string) => Promise<void> }>({
+  async capture({ page }, provide, { project }) {
+    const warnings = new Set<string>();
+    page.on('console', (message) => {
+      const isWarning = message.type() === 'warning' || message.type() === 'error';
+      if (isWarning && !ENVIRONMENT_MESSAGE_PATTERN.test(message.text())) warnings.add(message.text().slice(0, 300));
+    });
+    await provide(async (name) => {
+      await page.waitForTimeout(SETTLING_TIME_MS);
+      await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
+      if (project.name === 'phone')
+        expect.soft(await listSeriousViolations(page), `Accessibility of ${name}`).toEqual([]);
+    });
+    expect([...warnings], 'Console warnings').toEqual([]);
+  },
+});
+
+export { expect };
