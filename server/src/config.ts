@@ -41,6 +41,12 @@ export const fileStoreSettingsSchema = z.object({
 
 export type FileStoreSettings = z.output<typeof fileStoreSettingsSchema>;
 
+/** Runs even when other settings are invalid, so that one attempt to start names everything that is missing. */
+export const hasFileStoreCheck = z.refine<FileStoreSettings>(
+  (settings) => Boolean(settings.FILE_STORE_DIRECTORY ?? settings.S3_BUCKET),
+  { path: ['FILE_STORE_DIRECTORY or S3_BUCKET'], error: 'is not set', when: () => true },
+);
+
 export const languageModelSettingsSchema = z.object({
   LLM_BASE_URL: defineUrl(/^https?$/, 'https://llm.example.com/v1').optional(),
   LLM_MODEL: z.string().optional(),

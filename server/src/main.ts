@@ -9,6 +9,7 @@ import { runCommand } from './cli/runCommand.js';
 import {
   databaseSettingsSchema,
   fileStoreSettingsSchema,
+  hasFileStoreCheck,
   httpSettingsSchema,
   languageModelSettingsSchema,
   mailSettingsSchema,
@@ -19,13 +20,15 @@ import { connectDatabase } from './db/database.js';
 import { createLogger } from './logger.js';
 import { serve } from './serve.js';
 
-const settingsSchema = z.object({
-  ...databaseSettingsSchema.shape,
-  ...httpSettingsSchema.shape,
-  ...mailSettingsSchema.shape,
-  ...fileStoreSettingsSchema.shape,
-  ...languageModelSettingsSchema.shape,
-});
+const settingsSchema = z
+  .object({
+    ...databaseSettingsSchema.shape,
+    ...httpSettingsSchema.shape,
+    ...mailSettingsSchema.shape,
+    ...fileStoreSettingsSchema.shape,
+    ...languageModelSettingsSchema.shape,
+  })
+  .check(hasFileStoreCheck);
 
 await runCommand(async () => {
   const settings = readSettings(settingsSchema);

@@ -35,7 +35,8 @@ export function createDiskFileStore(directory: string): FileStore {
       return (await stat(path.join(directory, key)).catch(ignoreMissingFile)) !== undefined;
     },
     async removeFiles(prefix) {
-      await rm(path.join(directory, prefix), { recursive: true, force: true });
+      // An upload in progress can add a file while its directory is being removed.
+      await rm(path.join(directory, prefix), { recursive: true, force: true, maxRetries: 5 });
     },
   };
 }

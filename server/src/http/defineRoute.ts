@@ -7,7 +7,8 @@ import { z } from 'zod';
 
 import type { AppContext } from '../context.js';
 import { type Authentication, authenticateRequest } from './authentication.js';
-import { parseInput } from './errors.js';
+import { parseBodyWithin } from './bodyLimit.js';
+import { createBodySizeError, parseInput } from './errors.js';
 import { receiveFile, type UploadedFile } from './multipart.js';
 
 const DEFAULT_MAX_BODY_BYTES = 256 * 1024;
@@ -63,6 +64,17 @@ type HandlerOutput<Contract extends RouteContract> = Contract['response'] extend
   ? Parsed<Schema>
   : void;
 
+function createJsonParser(maxBytes: number): (request: Request, response: Response) => Promise<void> {
+  const parseJson = promisify(express.json({ limit: maxBytes }));
+  return (request, response) =>
+    parseBodyWithin(
+      request,
+      maxBytes,
+      () => createBodySizeError(maxBytes),
+      () => parseJson(request, response),
+    );
+}
+
 async function sendResult(response: Response, result: unknown): Promise<void> {
   if (result instanceof FileDownload) {
     response.set({
@@ -85,7 +97,7 @@ export function defineRoute<const Contract extends RouteContract>(
   contract: Contract,
   handle: (input: HandlerInput<Contract>) => Promise<HandlerOutput<Contract>>,
 ): Route {
-  const parseJson = promisify(express.json({ limit: contract.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES }));
+  const parseJson = createJsonParser(contract.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES);
 
   async function handleRequest(context: AppContext, request: Request, response: Response): Promise<void> {
     // Authentication comes first, so that an anonymous client cannot make the server read a large body.

@@ -1,14 +1,12 @@
 import type { NextFunction, Request, Response } from 'express';
 
-import { HttpError } from './errors.js';
+import { createBodySizeError, HttpError } from './errors.js';
 
 /** Express and its body parser mark the client's faults with a 4xx `status`. */
 function convertError(error: unknown): HttpError | undefined {
   if (error instanceof HttpError) return error;
   if (!(error instanceof Error && 'status' in error && typeof error.status === 'number')) return undefined;
-  if (error.status === 413 && 'limit' in error) {
-    return new HttpError(413, 'payload_too_large', `The request body exceeds the limit of ${error.limit} bytes`);
-  }
+  if (error.status === 413 && 'limit' in error) return createBodySizeError(Number(error.limit));
   const isRequestError = error instanceof URIError || ('expose' in error && error.expose === true);
   return isRequestError ? new HttpError(error.status, 'invalid_request', error.message) : undefined;
 }

@@ -14,6 +14,10 @@ export class HttpError extends Error {
   }
 }
 
+export function createBodySizeError(maxBytes: number): HttpError {
+  return new HttpError(413, 'payload_too_large', `The request body exceeds the limit of ${maxBytes} bytes`);
+}
+
 export function describeIssues(error: z.ZodError): string {
   return error.issues
     .slice(0, 5)

@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import type { Request, Response } from 'express';
 import multer, { MulterError } from 'multer';
 
+import { parseBodyWithin } from './bodyLimit.js';
 import { HttpError } from './errors.js';
 
 export const MAX_FILE_BYTES = 25 * 1024 * 1024;
@@ -36,14 +37,15 @@ export async function receiveFile<Result>(
   response: Response,
   processFile: (file: UploadedFile) => Promise<Result>,
 ): Promise<Result> {
-  if (Number(request.get('Content-Length')) > MAX_FILE_BYTES + MAX_ENVELOPE_BYTES) throw createFileSizeError();
   const directory = await mkdtemp(path.join(tmpdir(), DIRECTORY_PREFIX));
   try {
     // multer would wait indefinitely for a request that closed before it started to listen.
     if (request.destroyed) throw new HttpError(400, 'invalid_request', 'The client closed the connection');
     const limits = { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 1024, parts: 11 };
     const parseBody = promisify(multer({ dest: directory, limits }).single('file'));
-    await parseBody(request, response).catch((error: unknown) => Promise.reject(convertMulterError(error)));
+    await parseBodyWithin(request, MAX_FILE_BYTES + MAX_ENVELOPE_BYTES, createFileSizeError, () =>
+      parseBody(request, response).catch((error: unknown) => Promise.reject(convertMulterError(error))),
+    );
     if (!request.file) throw new HttpError(400, 'invalid_request', 'file: the multipart field is required');
     return await processFile({ path: request.file.path, byteCount: request.file.size });
   } finally {

@@ -7,10 +7,18 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { CreateBucketCommand, PutObjectCommand } from '@aws-sdk/client-s3';
+import type {} from 'vitest';
 import type { TestProject } from 'vitest/node';
 
 import { createS3Client } from '../../src/adapters/s3FileStore.js';
 import { fileStoreSettingsSchema, readSettings } from '../../src/config.js';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    /** The S3_* settings except the bucket. Provided only by the configurations that start SeaweedFS. */
+    s3Environment?: Record<string, string>;
+  }
+}
 
 const START_TIMEOUT_MS = 120_000;
 const CREDENTIALS = { accessKey: 'test-access-key', secretKey: 'test-secret-key' };

@@ -8,13 +8,6 @@ import { inject } from 'vitest';
 import { createFileStore } from '../../src/adapters/createFileStore.js';
 import { fileStoreSettingsSchema, readSettings } from '../../src/config.js';
 
-declare module 'vitest' {
-  interface ProvidedContext {
-    /** The S3_* settings except the bucket. Provided only by the configurations that start SeaweedFS. */
-    s3Environment?: Record<string, string>;
-  }
-}
-
 async function createTestDirectory() {
   const directory = await mkdtemp(path.join(tmpdir(), 'lintel-test-files-'));
   return {

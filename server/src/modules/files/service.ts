@@ -5,13 +5,14 @@ import type { Queryable } from '../../db/database.js';
 import { FileDownload } from '../../http/defineRoute.js';
 import { HttpError } from '../../http/errors.js';
 import type { UploadedFile } from '../../http/multipart.js';
-import { withHomeLock } from '../sync/homeLock.js';
+import { createAccountDeletedError } from '../account/errors.js';
+import { lockHome, withHomeLock } from '../sync/homeLock.js';
 import { inspectFile } from './inspection.js';
 import { cancelFileRemoval, completeFileRemoval, scheduleFileRemoval } from './removal.js';
 import { findFile, getStoredByteCount } from './repository.js';
 import { files } from './tables.js';
 
-export const MAX_BYTES_PER_HOME = 5 * 1024 ** 3;
+const MAX_BYTES_PER_HOME = 5 * 1024 ** 3;
 const ORPHAN_REMOVAL_DELAY_MS = 24 * 60 * 60 * 1000;
 
 async function checkQuota(database: Queryable, homeId: string, byteCount: number): Promise<void> {
@@ -30,7 +31,11 @@ export async function storeFile(context: AppContext, homeId: string, id: string,
   const storageKey = `${homeId}/${randomUUID()}`;
   // Cancelled in the transaction that records the file, so a crash in between leaves no orphan.
   await scheduleFileRemoval(database, storageKey, new Date(Date.now() + ORPHAN_REMOVAL_DELAY_MS));
-  await fileStore.putFile(storageKey, upload.path);
+  await fileStore.putFile(storageKey, upload.path).catch(async (error: unknown) => {
+    await completeFileRemoval(context, storageKey);
+    // Deleting the account removes the directory that an upload in progress writes to.
+    throw (await lockHome(database, homeId)) ? error : createAccountDeletedError();
+  });
   try {
     const isRecorded = await withHomeLock(database, homeId, async (transaction) => {
       if (await findFile(transaction, homeId, id)) return false;

@@ -1,19 +1,14 @@
 import type { Database, Queryable } from '../../db/database.js';
-import { describeIssues } from '../../http/errors.js';
 import { markFilesReferenced } from '../files/repository.js';
 import { compareVersions } from './conflictOrder.js';
 import { getFileIds } from './fileReferences.js';
 import { withHomeLock } from './homeLock.js';
-import { PUSH_RULES, type PushRule, type Rejection } from './pushRules.js';
-import { type Change, isRecordType, RECORD_SCHEMAS, type SyncRecord } from './records/index.js';
+import { PUSH_RULES, type PushRule } from './pushRules.js';
+import type { Change, SyncRecord } from './records/index.js';
 import { MAX_ROOMS_PER_HOME } from './records/room.js';
 import { findChanges, listRecords, storeChanges } from './repository.js';
 import type { PushResult } from './schemas.js';
-
-interface UnvalidatedChange {
-  type: string;
-  record: { id: string };
-}
+import { createChangeValidator, type UnvalidatedChange } from './validation.js';
 
 type Outcome = Omit<PushResult, 'id'>;
 
@@ -27,17 +22,6 @@ interface PushState {
 
 function getPushRule({ type }: Change): PushRule<SyncRecord> | undefined {
   return PUSH_RULES[type];
-}
-
-function validateChange({ type, record }: UnvalidatedChange, homeId: string): Change | Rejection {
-  if (!isRecordType(type)) return { code: 'invalid_record', message: 'type: unknown record type' };
-  const result = RECORD_SCHEMAS[type].safeParse(record);
-  if (!result.success) return { code: 'invalid_record', message: describeIssues(result.error) };
-  if (result.data.homeId !== homeId) return { code: 'wrong_home', message: "homeId: not this account's home" };
-  if ((type === 'home') !== (result.data.id === homeId)) {
-    return { code: 'invalid_record', message: 'id: the home record, and no other, has the id homeId' };
-  }
-  return { type, record: result.data } as Change;
 }
 
 async function loadPushState(transaction: Queryable, homeId: string, changes: Change[]): Promise<PushState> {
@@ -89,7 +73,8 @@ function applyChange(state: PushState, change: Change): Outcome {
 
 /** Applies `changes` in order, in one transaction, and returns one result for each. */
 export function pushChanges(database: Database, homeId: string, changes: UnvalidatedChange[]): Promise<PushResult[]> {
-  const entries = changes.map((change) => ({ id: change.record.id, validated: validateChange(change, homeId) }));
+  const validateChange = createChangeValidator(homeId);
+  const entries = changes.map((change) => ({ id: change.record.id, validated: validateChange(change) }));
   const validChanges = entries.map((entry) => entry.validated).filter((validated) => 'record' in validated);
 
   return withHomeLock(database, homeId, async (transaction) => {
