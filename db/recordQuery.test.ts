@@ -72,3 +72,9 @@ test('"Whole home" includes records whose room was deleted', async () => {
   expect(await repositories.appliance.list({ roomId: null })).toMatchObject([{ name: 'A' }, { name: 'B' }]);
   expect(await repositories.appliance.list({ roomId: liveRoom.id })).toMatchObject([{ name: 'C' }]);
 });
+
+test('filters by the indexed field of a type', async () => {
+  const listTitles = await createDocuments([{ title: 'A', applianceId: 'oven' }, { title: 'B' }]);
+  expect(await listTitles({ where: { applianceId: 'oven' } })).toEqual(['A']);
+  expect(await listTitles({ where: { applianceId: null } })).toEqual(['B']);
+});

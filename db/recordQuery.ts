@@ -1,8 +1,9 @@
-import { and, asc, desc, eq, gte, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, isNull, lt, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { getSearchTerms } from '@/domain/searchText';
 import type { RecordByType, RecordType } from '@/types/records';
 
+import { getIndexedField } from './recordRegistry';
 import { toSqlSet } from './recordRows';
 import { records } from './schema';
 
@@ -36,11 +37,17 @@ function createRoomCondition(roomId: string | null): SQL | undefined {
   return or(isNull(records.roomId), sql`${records.roomId} not in ${liveRoomIds}`);
 }
 
-function createFieldCondition([field, value]: [string, unknown]): SQL | undefined {
+function selectField(type: RecordType, field: string): SQLWrapper {
+  if (field === 'id') return records.id;
+  if (field === 'roomId') return records.roomId;
+  return field === getIndexedField(type) ? records.fieldValue : sql`${records.data} ->> ${`$.${field}`}`;
+}
+
+function createFieldCondition(storedValue: SQLWrapper, value: unknown): SQL | undefined {
   if (value === undefined) return undefined;
-  const storedValue = field === 'id' ? records.id : sql`${records.data} ->> ${`$.${field}`}`;
+  if (value === null) return isNull(storedValue);
   if (Array.isArray(value)) return sql`${storedValue} in ${toSqlSet(value)}`;
-  return sql`${storedValue} is ${typeof value === 'boolean' ? Number(value) : value}`;
+  return eq(storedValue, typeof value === 'boolean' ? Number(value) : value);
 }
 
 export function createCondition<Type extends RecordType>(type: Type, query: RecordQuery<Type>): SQL | undefined {
@@ -51,7 +58,7 @@ export function createCondition<Type extends RecordType>(type: Type, query: Reco
     query.from === undefined ? undefined : gte(records.sortKey, query.from),
     query.before === undefined ? undefined : lt(records.sortKey, query.before),
     ...getSearchTerms(query.search ?? '').map((term) => sql`instr(${records.searchText}, ${term}) > 0`),
-    ...Object.entries(query.where ?? {}).map(createFieldCondition),
+    ...Object.entries(query.where ?? {}).map(([field, value]) => createFieldCondition(selectField(type, field), value)),
   );
 }
 

@@ -5,6 +5,8 @@ import type { RecordByType, RecordType } from '@/types/records';
 interface RecordDefinition<Stored> {
   /** Lists are ordered by this text, then by id. */
   getSortKey(record: Stored): string;
+  /** One more text field whose equality filter uses an index. */
+  indexedField?: keyof Stored & string;
   getSearchFields?(record: Stored): (string | null)[];
   /** These files upload before the record and are cached on other devices. */
   getFileUrls?(record: Stored): (string | null)[];
@@ -38,11 +40,12 @@ const RECORD_DEFINITIONS: { [Type in RecordType]: RecordDefinition<RecordByType[
   },
   document: {
     getSortKey: (document) => toInstantKey(document.createdAt ?? document.updatedAt),
+    indexedField: 'applianceId',
     getSearchFields: (document) => [document.title, document.fileName],
     getFileUrls: (document) => [document.fileUrl],
   },
-  reminder: { getSortKey: (reminder) => toInstantKey(reminder.dueAt), getSearchFields: (reminder) => [reminder.title] },
-  event: { getSortKey: (event) => toInstantKey(event.at), getSearchFields: (event) => [event.title] },
+  reminder: { getSortKey: (reminder) => toInstantKey(reminder.dueAt), indexedField: 'seriesId' },
+  event: { getSortKey: (event) => toInstantKey(event.at), indexedField: 'type' },
   chatMessage: { getSortKey: (message) => toInstantKey(message.createdAt) },
   senderPermission: { getSortKey: (permission) => permission.companyId },
   inboxMessage: {
@@ -65,6 +68,7 @@ export const RECORD_TYPES = Object.keys(RECORD_DEFINITIONS) as RecordType[];
 
 export interface IndexColumns {
   roomId: string | null;
+  fieldValue: unknown;
   sortKey: string;
   searchText: string;
   fileUrls: string[];
@@ -84,8 +88,8 @@ function isPresent(value: string | null): value is string {
   return Boolean(value);
 }
 
-export function getFileUrls<Type extends RecordType>({ type, record }: TypedRecord<Type>): string[] {
-  return getDefinition(type)?.getFileUrls?.(record).filter(isPresent) ?? [];
+export function getIndexedField(type: RecordType): string | undefined {
+  return RECORD_DEFINITIONS[type].indexedField;
 }
 
 export function getIndexColumns<Type extends RecordType>(change: TypedRecord<Type>): IndexColumns {
@@ -93,8 +97,9 @@ export function getIndexColumns<Type extends RecordType>(change: TypedRecord<Typ
   const record: RecordByType[RecordType] = change.record;
   return {
     roomId: 'roomId' in record ? record.roomId : null,
+    fieldValue: definition?.indexedField ? change.record[definition.indexedField] : null,
     sortKey: definition?.getSortKey(change.record) ?? '',
     searchText: foldText(definition?.getSearchFields?.(change.record).filter(isPresent).join(' ') ?? ''),
-    fileUrls: getFileUrls(change),
+    fileUrls: definition?.getFileUrls?.(change.record).filter(isPresent) ?? [],
   };
 }

@@ -21,21 +21,15 @@ export async function readRecords<Stored extends SyncedRecord>(orm: Orm, ids: st
 export async function writeRecords(orm: Orm, changes: RecordChange[]): Promise<void> {
   if (changes.length === 0) return;
   const rows = changes.map((change) => {
-    const { roomId, sortKey, searchText, fileUrls } = getIndexColumns(change);
-    const { id, deletedAt } = change.record;
-    return [
-      id,
-      change.type,
-      roomId,
-      sortKey,
-      searchText,
-      fileUrls.length > 0 ? fileUrls : null,
-      deletedAt,
-      change.record,
-    ];
+    const { type, record } = change;
+    const { roomId, fieldValue, sortKey, searchText, fileUrls } = getIndexColumns(change);
+    const storedFileUrls = fileUrls.length > 0 ? fileUrls : null;
+    return [record.id, type, roomId, fieldValue, sortKey, searchText, storedFileUrls, record.deletedAt, record];
   });
   await orm.run(sql`
-    insert or replace into ${records} (id, type, room_id, sort_key, search_text, file_urls, deleted_at, data)
-    select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7
+    insert or replace into ${records}
+      (id, type, room_id, field_value, sort_key, search_text, file_urls, deleted_at, data)
+    select
+      value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7, value ->> 8
     from json_each(${JSON.stringify(rows)})`);
 }

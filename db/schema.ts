@@ -12,6 +12,8 @@ export const records = sqliteTable(
     id: text('id').primaryKey(),
     type: text('type').$type<RecordType>().notNull(),
     roomId: text('room_id'),
+    /** The value of the type's `indexedField`. */
+    fieldValue: text('field_value'),
     sortKey: text('sort_key').notNull(),
     searchText: text('search_text').notNull(),
     /** A JSON array, or null when the record refers to no file. */
@@ -25,6 +27,9 @@ export const records = sqliteTable(
     index('records_by_room')
       .on(table.type, table.roomId, table.sortKey, table.id)
       .where(sql`${IS_LIVE} and room_id is not null`),
+    index('records_by_field')
+      .on(table.type, table.fieldValue, table.sortKey, table.id)
+      .where(sql`${IS_LIVE} and field_value is not null`),
     index('records_with_files')
       .on(table.deletedAt, table.fileUrls)
       .where(sql`file_urls is not null`),

@@ -25,6 +25,7 @@ CREATE TABLE `records` (
 	`id` text PRIMARY KEY NOT NULL,
 	`type` text NOT NULL,
 	`room_id` text,
+	`field_value` text,
 	`sort_key` text NOT NULL,
 	`search_text` text NOT NULL,
 	`file_urls` text,
@@ -34,4 +35,5 @@ CREATE TABLE `records` (
 --> statement-breakpoint
 CREATE INDEX `records_by_type` ON `records` (`type`,`sort_key`,`id`,`room_id`,`search_text`) WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX `records_by_room` ON `records` (`type`,`room_id`,`sort_key`,`id`) WHERE deleted_at is null and room_id is not null;--> statement-breakpoint
+CREATE INDEX `records_by_field` ON `records` (`type`,`field_value`,`sort_key`,`id`) WHERE deleted_at is null and field_value is not null;--> statement-breakpoint
 CREATE INDEX `records_with_files` ON `records` (`deleted_at`,`file_urls`) WHERE file_urls is not null;
