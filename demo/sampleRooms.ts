@@ -1,5 +1,6 @@
 import { getPointAlongSegment, getRoomArea, getRoomWalls, type RoomShape } from '@/domain/geometry';
 import { createDerivedId } from '@/domain/ids';
+import { roundToDecimals } from '@/domain/numbers';
 import type { Opening, RecordFields } from '@/types/records';
 
 export const SAMPLE_ROOM_IDS = {
@@ -42,7 +43,7 @@ function createRoom(plan: RoomPlan, openings: OpeningPlan[]): SampleRoom {
     floorPolygon: null,
     ...plan,
     heightM: 2.5,
-    areaM2: Math.round(getRoomArea(plan) * 10) / 10,
+    areaM2: roundToDecimals(getRoomArea(plan), 1),
     meshFile: null,
     source: 'scan',
     rotationDeg: 0,

@@ -19,7 +19,7 @@ import { DECAL_LAYERS, SceneMesh } from './SceneMesh';
 import { SceneView, type SceneContent } from './SceneView';
 
 /** In points. Measurements sit outside the walls, and a focused room is shown with its surroundings. */
-const MARGINS = { rooms: 10, none: 10, measurements: 14, focusedRoom: 26 };
+const MARGINS = { rooms: 12, none: 18, measurements: 14, focusedRoom: 26 };
 
 export interface HomeSceneProps extends SceneContent {
   labels: 'rooms' | 'measurements' | 'none';
@@ -68,7 +68,7 @@ export function HomeScene({
       framedRooms={focusedRoom && [focusedRoom]}
       framingKey={flightCount}
       margin={MARGINS[focusedRoom ? 'focusedRoom' : labelMode]}
-      gesture={isInteractive ? createSceneGesture(camera, openRoomAt) : undefined}
+      gesture={isInteractive ? createSceneGesture(camera, { onTap: openRoomAt }) : undefined}
       overlay={<SceneLabels camera={camera} labels={labels} onRoomPress={onRoomPress} />}
     >
       {highlight && <SceneMesh data={highlight} decalLayer={DECAL_LAYERS.highlight} />}

@@ -1,7 +1,8 @@
 import { Component, type ReactNode } from 'react';
-import { Pressable, Text, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, typography } from '@/config/theme';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import type { Insets } from '@/domain/scene/camera';
 import { t } from '@/i18n';
 
@@ -26,16 +27,15 @@ export class SceneErrorBoundary extends Component<SceneErrorBoundaryProps, { has
         className="absolute inset-x-0 items-center justify-center gap-3 overflow-hidden px-page"
         style={{ top, bottom }}
       >
-        <Text role="alert" style={[typography.body, { color: colors.secondary, textAlign: 'center' }]}>
+        <Text role="alert" color="secondary" className="text-center">
           {t('scene.failure')}
         </Text>
-        <Pressable
-          role="button"
-          className="min-h-target justify-center rounded-full border border-border bg-card px-5 active:bg-inset"
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('common.retry')}
           onPress={() => this.setState({ hasFailed: false })}
-        >
-          <Text style={[typography.row, { color: colors.ink }]}>{t('scene.retry')}</Text>
-        </Pressable>
+        />
       </View>
     );
   }

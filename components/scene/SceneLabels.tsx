@@ -1,10 +1,11 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, Text, View, type LayoutRectangle } from 'react-native';
+import { Pressable, View, type LayoutRectangle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { colors, shadows, typography } from '@/config/theme';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { shadows } from '@/config/theme';
 import type { SceneLabel } from '@/domain/scene/labels';
 import type { CameraController } from '@/stores/cameraController';
 
@@ -41,11 +42,13 @@ function LabelPill({ label, positions, onLayout, onRoomPress }: LabelPillProps):
   const isButton = roomId !== undefined && onRoomPress !== undefined;
   const content = (
     <>
-      {fixtureKind && <Ionicons name={FIXTURE_ICONS[fixtureKind]} size={12} color={colors.highlight} aria-hidden />}
+      {fixtureKind && <Icon name={FIXTURE_ICONS[fixtureKind]} size={12} color="highlight" />}
       <Text
         numberOfLines={1}
         maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
-        style={[typography.tag, { flexShrink: 1, color: roomId ? colors.ink : colors['on-dark'] }]}
+        variant="tag"
+        color={roomId ? 'ink' : 'on-dark'}
+        className="shrink"
       >
         {text}
       </Text>

@@ -13,7 +13,7 @@ import {
   type Viewport,
 } from '@/domain/scene/camera';
 import { buildContents } from '@/domain/scene/contents';
-import { buildStructure } from '@/domain/scene/structure';
+import { buildStructure, type StructureStyle } from '@/domain/scene/structure';
 import type { SceneFixture, SceneItem, SceneRoom } from '@/domain/scene/types';
 import { useStableList } from '@/hooks/scene/useStableList';
 import type { CameraController } from '@/stores/cameraController';
@@ -46,6 +46,7 @@ interface SceneViewProps extends SceneContent {
   framingKey?: number;
   margin?: number;
   angles?: CameraAngles;
+  structureStyle?: StructureStyle;
   gesture?: ComposedGesture;
   /** React Native views above the canvas. */
   overlay?: ReactNode;
@@ -55,13 +56,24 @@ interface SceneViewProps extends SceneContent {
 
 /** A transparent 3D view that fills its parent. It holds a GL context only while its screen is focused. */
 export function SceneView(props: SceneViewProps): ReactElement {
-  const { camera, insets, framingKey, margin = DEFAULT_MARGIN, angles = DEFAULT_ANGLES, gesture } = props;
+  const {
+    camera,
+    insets,
+    framingKey,
+    margin = DEFAULT_MARGIN,
+    angles = DEFAULT_ANGLES,
+    gesture,
+    structureStyle,
+  } = props;
   const rooms = useStableList(props.rooms);
   const framedRooms = useStableList(props.framedRooms ?? props.rooms);
   const neighborRooms = useStableList(props.neighborRooms);
   const furniture = useStableList(props.furniture);
   const fixtures = useStableList(props.fixtures);
-  const structure = useMemo(() => buildStructure(rooms, neighborRooms), [rooms, neighborRooms]);
+  const structure = useMemo(
+    () => buildStructure(rooms, neighborRooms, structureStyle),
+    [rooms, neighborRooms, structureStyle],
+  );
   const contents = useMemo(() => buildContents(rooms, furniture, fixtures), [rooms, furniture, fixtures]);
 
   const [viewport, setViewport] = useState<Viewport | null>(null);

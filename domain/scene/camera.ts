@@ -1,4 +1,4 @@
-import { convertToRadians, getDotProduct, type Point } from '@/domain/geometry';
+import { convertToRadians, getDotProduct, rotatePoint, type Point } from '@/domain/geometry';
 
 import type { ScenePoint } from './types';
 
@@ -37,6 +37,12 @@ const FAR_WALL_THRESHOLD = 0.12;
 /** The plan direction from the target towards the camera. */
 export function getViewerDirection({ azimuthDeg }: Pick<CameraAngles, 'azimuthDeg'>): Point {
   return { x: Math.sin(convertToRadians(azimuthDeg)), y: Math.cos(convertToRadians(azimuthDeg)) };
+}
+
+/** The axis of a room turned by `rotationDeg` that looks most like `screenDirection`, as a unit vector. */
+export function getNearestRoomAxis(screenDirection: Point, angles: CameraAngles, rotationDeg: number): Point {
+  const { x, y } = rotatePoint(screenDirection, -angles.azimuthDeg - rotationDeg);
+  return Math.abs(x) >= Math.abs(y) ? { x: Math.sign(x), y: 0 } : { x: 0, y: Math.sign(y) };
 }
 
 export function isWallFar(normal: Point, angles: CameraAngles): boolean {

@@ -3,7 +3,7 @@ import { getBounds, getRoomArea, getRoomPolygon } from '@/domain/geometry';
 
 import { clipToTrapezoids, splitIntoTrapezoids } from './convexPieces';
 import { addFlatPolygon, createRectangle, LAYER_HEIGHTS_M, type FlatStyle } from './decals';
-import { getFloorFinish } from './floorFinishes';
+import type { FloorFinish } from './floorFinishes';
 import { createFrame, MeshBuilder, parseColor, type MeshData } from './mesh';
 import { createRange, type Range } from './parts';
 import type { SceneRoom } from './types';
@@ -19,8 +19,7 @@ function hashCell(row: number, column: number): number {
 }
 
 /** Adds the planks or tiles of `room` to `solids`, and their joints to `decals`. */
-export function addFloor(solids: MeshBuilder, decals: MeshBuilder, room: SceneRoom): void {
-  const finish = getFloorFinish(room.name);
+export function addFloor(solids: MeshBuilder, decals: MeshBuilder, room: SceneRoom, finish: FloorFinish): void {
   const frame = createFrame(room);
   const polygon = getRoomPolygon(room);
   const trapezoids = splitIntoTrapezoids(polygon);

@@ -7,6 +7,7 @@ import {
   offsetPoint,
   type Point,
 } from '@/domain/geometry';
+import { formatArea, formatLength } from '@/domain/numbers';
 import { t } from '@/i18n';
 
 import { placeFixtures } from './fixturePlacement';
@@ -42,7 +43,7 @@ export function createRoomLabels(rooms: readonly SceneRoom[]): SceneLabel[] {
 }
 
 export function createFocusedRoomLabels(room: SceneRoom): SceneLabel[] {
-  const text = t('scene.roomWithArea', { name: room.name, area: getRoomArea(room).toFixed(1) });
+  const text = `${room.name} · ${formatArea(getRoomArea(room))}`;
   return createRoomLabels([room]).map((label) => ({ ...label, text, anchor: { ...label.anchor, height: 0 } }));
 }
 
@@ -53,7 +54,7 @@ export function createMeasurementLabels(rooms: readonly SceneRoom[]): SceneLabel
       .sort((first, second) => second.lengthM - first.lengthM)
       .map((wall) => ({
         id: `${room.id}:${wall.index}`,
-        text: t('scene.length', { length: wall.lengthM.toFixed(2).replace(/0$/, '') }),
+        text: formatLength(wall.lengthM),
         anchor: {
           ...offsetPoint(getMidpoint(wall.start, wall.end), wall.normal, MEASUREMENT_OFFSET_M),
           height: -2 * SLAB_THICKNESS_M,
@@ -66,7 +67,7 @@ export function createMeasurementLabels(rooms: readonly SceneRoom[]): SceneLabel
 export function createFixtureLabels(rooms: readonly SceneRoom[], fixtures: readonly SceneFixture[]): SceneLabel[] {
   return placeFixtures(rooms, fixtures).map(({ fixture, x, y }) => ({
     id: fixture.id,
-    text: t(`scene.fixtures.${fixture.kind}`),
+    text: t(`fixtures.kinds.${fixture.kind}`),
     anchor: { x, y, height: Math.max(...getFixtureParts(fixture.kind).map((part) => part.height[1])) },
     fixtureKind: fixture.kind,
   }));

@@ -1,8 +1,10 @@
 import { getDirectionDegrees, type Point } from '@/domain/geometry';
 
+import { getFloorFinish, type FloorFinish } from './floorFinishes';
 import { addFloor } from './floors';
 import { createWallFrame, MeshBuilder, type MeshData } from './mesh';
 import { createWallBaseParts, createWallParts } from './models/walls';
+import type { Part } from './parts';
 import { addParts } from './solids';
 import type { SceneRoom } from './types';
 import { layOutWalls, type WallRun } from './wallLayout';
@@ -30,17 +32,29 @@ export interface Structure extends ModelMeshes {
   sectors: WallSector[];
 }
 
-function buildWalls(runs: readonly WallRun[], isCut: boolean): MeshData {
+/** Changes to the look of the rooms, for a renovation's preview. */
+export interface StructureStyle {
+  floorFinish?: FloorFinish;
+  /** Parts in the frame of the run's wall, which are cut away with it. */
+  createWallOverlay?: (run: WallRun, isCut: boolean) => Part[];
+}
+
+function addWall(builder: MeshBuilder, run: WallRun, isCut: boolean, style: StructureStyle): void {
+  const overlay = style.createWallOverlay?.(run, isCut) ?? [];
+  addParts(builder, createWallFrame(run.wall), [...createWallParts(run, isCut), ...overlay]);
+}
+
+function buildWalls(runs: readonly WallRun[], isCut: boolean, style: StructureStyle): MeshData {
   const builder = new MeshBuilder();
-  for (const run of runs) addParts(builder, createWallFrame(run.wall), createWallParts(run, isCut));
+  for (const run of runs) addWall(builder, run, isCut, style);
   return builder.build();
 }
 
-export function getSectorIndex(normal: Point): number {
+function getSectorIndex(normal: Point): number {
   return Math.round((getDirectionDegrees(normal) / 360) * WALL_SECTOR_COUNT) % WALL_SECTOR_COUNT;
 }
 
-function buildSectors(runs: readonly WallRun[]): WallSector[] {
+function buildSectors(runs: readonly WallRun[], style: StructureStyle): WallSector[] {
   return Array.from({ length: WALL_SECTOR_COUNT }, (_, index) => index).flatMap((index) => {
     const sectorRuns = runs.filter(({ wall }) => getSectorIndex(wall.normal) === index);
     const [firstRun] = sectorRuns;
@@ -51,24 +65,34 @@ function buildSectors(runs: readonly WallRun[]): WallSector[] {
         index,
         normal: firstRun.wall.normal,
         heightM,
-        full: buildWalls(sectorRuns, false),
-        cut: buildWalls(sectorRuns, true),
+        full: buildWalls(sectorRuns, false, style),
+        cut: buildWalls(sectorRuns, true, style),
       },
     ];
   });
 }
 
 /** Floors, walls and openings. They do not depend on furniture, so moving an item does not rebuild them. */
-export function buildStructure(rooms: readonly SceneRoom[], hiddenRooms: readonly SceneRoom[] = []): Structure {
+export function buildStructure(
+  rooms: readonly SceneRoom[],
+  hiddenRooms: readonly SceneRoom[] = [],
+  style: StructureStyle = {},
+): Structure {
   const solids = new MeshBuilder();
   const decals = new MeshBuilder();
   const runs = layOutWalls(rooms, hiddenRooms);
-  for (const room of rooms) addFloor(solids, decals, room);
+  for (const room of rooms) addFloor(solids, decals, room, style.floorFinish ?? getFloorFinish(room.name));
   for (const run of runs) {
-    const frame = createWallFrame(run.wall);
-    addParts(solids, frame, createWallBaseParts(run));
-    if (!run.canStand) addParts(solids, frame, createWallParts(run, true));
+    addParts(solids, createWallFrame(run.wall), createWallBaseParts(run));
+    if (!run.canStand) addWall(solids, run, true, style);
     addWallLighting(decals, run);
   }
-  return { solids: solids.build(), decals: decals.build(), sectors: buildSectors(runs.filter((run) => run.canStand)) };
+  return {
+    solids: solids.build(),
+    decals: decals.build(),
+    sectors: buildSectors(
+      runs.filter((run) => run.canStand),
+      style,
+    ),
+  };
 }

@@ -9,6 +9,7 @@ import {
   getWallAdjacency,
   isPointInPolygon,
   offsetPoint,
+  rotatePoint,
   subtractSpans,
   WALL_THICKNESS_M,
   type Point,
@@ -41,8 +42,13 @@ export interface WallRun extends Span {
 }
 
 const HALF_THICKNESS_M = WALL_THICKNESS_M / 2;
-/** Distances behind a wall at which it would hide a floor from the default camera. */
-const OCCLUSION_DISTANCES_M = [0.6, 1.6];
+/** Points behind the middle of a wall, relative to its normal, at which it would hide a floor from the camera. */
+const OCCLUSION_PROBES = [
+  { distanceM: 0.6, degrees: 0 },
+  { distanceM: 1.6, degrees: 0 },
+  { distanceM: 2, degrees: -50 },
+  { distanceM: 2, degrees: 50 },
+];
 const NEIGHBORHOOD_M = 2;
 const CORNER_TOLERANCE_M = 0.01;
 
@@ -63,9 +69,9 @@ function getCornerExtension(wall: Wall, adjacent: WallAdjacency<SceneRoom> | und
 
 function doesHideFloor(wall: Wall, span: Span, polygons: readonly Polygon[]): boolean {
   const center = getPointAlongSegment(wall, getSpanCenter(span));
-  return OCCLUSION_DISTANCES_M.some((distance) =>
-    polygons.some((polygon) => isPointInPolygon(offsetPoint(center, wall.normal, distance), polygon)),
-  );
+  return OCCLUSION_PROBES.map(({ distanceM, degrees }) =>
+    offsetPoint(center, rotatePoint(wall.normal, degrees), distanceM),
+  ).some((probe) => polygons.some((polygon) => isPointInPolygon(probe, polygon)));
 }
 
 function layOutRoomWalls(room: SceneRoom, nearbyRooms: SceneRoom[], drawOrder: Map<string, number>): WallRun[] {

@@ -28,10 +28,10 @@ export function createShower(x: Range, y: Range): Part[] {
   return [
     createCushion(materials.porcelain, x, y, [0, 0.08], 0.04),
     createCylinder(materials.steel, sliceRange(x, 0.44, 0.56), sliceRange(y, 0.44, 0.56), [0.08, 0.09]),
-    createBox(materials.paleSage, x, [y[0], y[0] + 0.03], [0.08, 2]),
+    createBox(materials.paleSage, x, [y[0], y[0] + 0.05], [0.08, 2]),
     createBox(materials.glassHighlight, [x[0], x[0] + 0.025], y, [0.08, 1.05], materials.glassEdge),
     createBox(materials.glassHighlight, sliceRange(x, 0, 0.5), [y[1] - 0.025, y[1]], [0.08, 1.05], materials.glassEdge),
-    createBox(materials.charcoal, pipeX, [y[0] + 0.03, y[0] + 0.065], [1, 1.92]),
+    createBox(materials.charcoal, pipeX, [y[0] + 0.05, y[0] + 0.085], [1, 1.92]),
     createBox(materials.charcoal, pipeX, sliceRange(y, 0.04, 0.4), [1.89, 1.92]),
     createCylinder(materials.charcoal, sliceRange(x, 0.37, 0.63), sliceRange(y, 0.27, 0.53), [1.85, 1.89]),
   ];

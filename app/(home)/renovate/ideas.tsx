@@ -1,0 +1,1 @@
+export { IdeaListScreen as default } from '@/components/renovate/IdeaListScreen';
