@@ -4,6 +4,9 @@ import sharp from 'sharp';
 /** A synthetic receipt: subtotal 10.00, VAT 2.00, total 12.00, cash 20.00, dated 03/04/2024. */
 export const receiptImage = readFileSync(new URL('./fixtures/receipt.png', import.meta.url));
 
+/** A synthetic photo whose short amounts stand far to the right of its labels: total 14,98. */
+export const dutchReceiptImage = readFileSync(new URL('./fixtures/dutchReceipt.jpg', import.meta.url));
+
 export function createBlankImage(width: number, height: number) {
   return sharp({ create: { width, height, channels: 3, background: 'white' } })
     .png()

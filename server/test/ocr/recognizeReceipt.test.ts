@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createTesseractTextRecognizer } from '../../src/adapters/tesseractTextRecognizer.js';
 import { recognizeReceipt } from '../../src/modules/ocr/recognizeReceipt.js';
-import { createBlankImage, createScannedPdf, createTextPdf, receiptImage } from './documents.js';
+import { createBlankImage, createScannedPdf, createTextPdf, dutchReceiptImage, receiptImage } from './documents.js';
 
 const RECEIPT_FIELDS = { amount: 12, date: '2024-04-03' };
 const TIMEOUT_MS = 180_000;
@@ -45,6 +45,10 @@ afterAll(async () => {
 describe('photos', { timeout: TIMEOUT_MS }, () => {
   test('a receipt with subtotal 10.00, VAT 2.00, total 12.00 and cash 20.00 gives 12.00', async () => {
     expect(await recognizeFile(receiptImage)).toEqual(RECEIPT_FIELDS);
+  });
+
+  test('a distant column of short amounts is read whole', async () => {
+    expect((await recognizeFile(dutchReceiptImage)).amount).toBe(14.98);
   });
 
   test('a photo with EXIF orientation 6 is read upright', async () => {

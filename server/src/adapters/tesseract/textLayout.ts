@@ -73,13 +73,11 @@ function estimateSkew(glyphs: BoundingBox[], glyphHeight: number): number {
 }
 
 function getPaddedBounds(glyphs: BoundingBox[], glyphHeight: number, image: GrayscaleImage): BoundingBox {
-  // Short words have no interior glyph, so the padding has to contain a column of amounts and a few lines.
+  // Short words have no interior glyph, so a column of amounts may lie at any distance: the width is never cropped.
   const padding = glyphHeight * 10;
-  const left = Math.max(0, Math.min(...glyphs.map((glyph) => glyph.left)) - padding * 2);
   const top = Math.max(0, Math.min(...glyphs.map((glyph) => glyph.top)) - padding);
-  const right = Math.min(image.width, Math.max(...glyphs.map((glyph) => glyph.left)) + padding * 2);
   const bottom = Math.min(image.height, Math.max(...glyphs.map((glyph) => glyph.top)) + padding);
-  return { left, top, width: right - left, height: bottom - top };
+  return { left: 0, top, width: image.width, height: bottom - top };
 }
 
 /** Returns the component's position after its image is rotated clockwise by 90°. */
