@@ -1,0 +1,1 @@
+export { FixListScreen as default } from '@/components/fix/FixListScreen';
