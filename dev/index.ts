@@ -1,7 +1,7 @@
 import '@expo/metro-runtime';
 
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { LogBox, Platform } from 'react-native';
 
 import type { Adapters } from '@/adapters/adapters';
 import { registerApp } from '@/components/layout/AppRoot';
@@ -11,6 +11,9 @@ import { fakePushGateway } from './adapters/pushGateway';
 import { createReplayScanner } from './adapters/roomScanner';
 
 const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '4000';
+
+// @react-three/fiber 9 constructs this class, which three has deprecated.
+LogBox.ignoreLogs(['THREE.Clock']);
 
 function createPhoneAdapters(): Adapters {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the native modules must not load in a browser

@@ -4,8 +4,8 @@ import type { Page } from '@playwright/test';
 import { expect, test as base } from '../e2e/support/fixtures';
 
 const SETTLING_TIME_MS = 700;
-/** Messages of Chromium and of the test's own settings, which the app cannot prevent. */
-const ENVIRONMENT_MESSAGE_PATTERN = /GL Driver Message|Failed to load resource|Reduced motion setting is enabled/;
+/** Messages of Chromium, of the test's own settings and of @react-three/fiber, which the app cannot prevent. */
+const ENVIRONMENT_MESSAGE_PATTERN = /GL Driver Message|Failed to load resource|Reduced motion setting is enabled|THREE\.Clock/;
 
 export const LONG_NAME = 'Grandmother’s south-facing conservatory and breakfast room with the piano';
 
