@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,6 +13,7 @@ import { shiftDate } from '@/domain/timeZones';
 import { useHomeClock } from '@/hooks/plan/useHomeClock';
 import { useOccurrenceActions } from '@/hooks/plan/useOccurrenceActions';
 import { useRecords } from '@/hooks/records';
+import { showPlanDay, showPlanWeek, usePlanStore } from '@/stores/planStore';
 
 import { WeekAgenda } from './WeekAgenda';
 import { WeekStrip } from './WeekStrip';
@@ -22,20 +23,16 @@ export function PlanScreen(): ReactElement {
   const clock = useHomeClock();
   const actions = useOccurrenceActions();
   const { data: reminders, isPending, isError, refetch } = useRecords('reminder');
-  const [weekOffset, setWeekOffset] = useState(0);
-  const [focusedDate, setFocusedDate] = useState<string | null>(null);
-  const week = useMemo(() => {
-    const startDate = shiftDate(getWeekStartDate(clock.today), { weeks: weekOffset });
-    return buildWeek(reminders ?? [], { ...clock, startDate });
-  }, [reminders, clock, weekOffset]);
+  const { weekDate, focusedDate } = usePlanStore();
+  const currentStartDate = getWeekStartDate(clock.today);
+  const startDate = weekDate ? getWeekStartDate(weekDate) : currentStartDate;
+  const week = useMemo(() => buildWeek(reminders ?? [], { ...clock, startDate }), [reminders, clock, startDate]);
 
-  function showWeek(offset: number): void {
-    setWeekOffset(offset);
-    setFocusedDate(null);
-  }
+  // The tab unmounts when the session ends, and the next one starts in the current week.
+  useEffect(() => () => showPlanWeek(null), []);
 
   function addReminder(): void {
-    const date = focusedDate ?? (weekOffset > 0 ? week.startDate : undefined);
+    const date = focusedDate ?? (startDate > currentStartDate ? startDate : undefined);
     router.push({ pathname: '/reminders/new', params: { date } });
   }
 
@@ -45,7 +42,9 @@ export function PlanScreen(): ReactElement {
       isScrollable={false}
       action={
         <View className="flex-row items-center gap-2">
-          {weekOffset !== 0 && <Chip label={t('plan.week.backToToday')} onPress={() => showWeek(0)} />}
+          {startDate !== currentStartDate && (
+            <Chip label={t('plan.week.backToToday')} onPress={() => showPlanWeek(null)} />
+          )}
           <IconButton variant="primary" icon="add" label={t('plan.add')} onPress={addReminder} />
         </View>
       }
@@ -54,8 +53,8 @@ export function PlanScreen(): ReactElement {
         week={week}
         today={clock.today}
         selectedDate={focusedDate ?? clock.today}
-        onSelectDate={setFocusedDate}
-        onChangeWeek={(weekCount) => showWeek(weekOffset + weekCount)}
+        onSelectDate={showPlanDay}
+        onChangeWeek={(weekCount) => showPlanWeek(shiftDate(startDate, { weeks: weekCount }))}
       />
       {isPending && (
         <View className="px-page pt-2">

@@ -26,6 +26,7 @@ import { useAction } from '@/hooks/useAction';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useFormExit } from '@/hooks/useFormExit';
 import { createReminder, updateReminder } from '@/services/reminders/reminderEdits';
+import { showPlanDay } from '@/stores/planStore';
 import { showToast } from '@/stores/toastStore';
 
 import { REMINDER_APPEARANCE } from './reminderAppearance';
@@ -42,8 +43,9 @@ export function ReminderForm({ reminderId, ...props }: ReminderFormProps): React
   const { t } = useTranslation();
   const database = useHomeDatabase();
   const { system } = useAdapters();
-  const { now, today, timeZone } = useHomeClock();
+  const { today, timeZone } = useHomeClock();
   const { requestPermission } = useNotificationPermission();
+  const [openedAt] = useState(() => new Date());
   const [initialValues] = useState(props.initialValues);
   const { control, formState, handleSubmit, setValues } = useForm({
     resolver: zodResolver(reminderFormSchema),
@@ -60,6 +62,7 @@ export function ReminderForm({ reminderId, ...props }: ReminderFormProps): React
 
   const save = useAction((validValues: ReminderFormValues) => saveReminder(getReminderInput(validValues, timeZone)), {
     onSuccess(_result, validValues) {
+      if (!reminderId || validValues.date !== initialValues.date) showPlanDay(validValues.date);
       exit.leave();
       showToast({ message: t('plan.toast.saved', { date: describeDayAndTime(validValues, today) }) });
       void requestPermission();
@@ -77,7 +80,7 @@ export function ReminderForm({ reminderId, ...props }: ReminderFormProps): React
   }
 
   const isDateValid = reminderFormSchema.shape.date.safeParse(values.date).success;
-  const hasFireTimePassed = isDateValid && getFireAt(getReminderInput(values, timeZone)) <= now;
+  const hasFireTimePassed = isDateValid && getFireAt(getReminderInput(values, timeZone)) <= openedAt;
 
   return (
     <FormScreen

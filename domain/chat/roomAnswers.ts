@@ -41,7 +41,7 @@ export function answerOpeningCount(kind: Opening['kind'], { subject, rooms, room
   if (count !== sumOpenings(rooms, kind)) return { text: t('chat.answers.sharedDoors', { subject, amount }) };
   const items = rooms
     .filter((room) => countOpenings(room, kind) > 0)
-    .map((room) => `${room.name} (${countOpenings(room, kind)})`);
+    .map((room) => `${room.name}\u00A0(${countOpenings(room, kind)})`);
   return { text: describeCount(subject, amount, items), roomId };
 }
 

@@ -50,6 +50,8 @@ describe('rules', () => {
     ['the first Tuesday', 'FREQ=MONTHLY;BYDAY=1TU;COUNT=3', ['01-05', '02-02', '03-02']],
     ['BYSETPOS', 'FREQ=MONTHLY;BYDAY=TU;BYSETPOS=1;COUNT=2', ['01-05', '02-02']],
     ['a season', 'FREQ=WEEKLY;INTERVAL=2;BYMONTH=4', ['04-13', '04-27']],
+    ['a monthly interval within a season', 'FREQ=MONTHLY;INTERVAL=2;BYMONTH=4,5,6,7', ['05-05', '07-05']],
+    ['the last day of two months', 'FREQ=YEARLY;BYMONTH=2,3;BYMONTHDAY=-1', ['02-28', '03-31']],
     ['every 14 days', 'FREQ=DAILY;INTERVAL=14;COUNT=2', ['01-05', '01-19']],
     ['lower case and a trailing semicolon', 'freq=weekly;count=2;', ['01-05', '01-12']],
     ['a filter that matches no date', 'FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30', []],

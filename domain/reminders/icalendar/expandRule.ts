@@ -7,18 +7,31 @@ import type { CalendarEvent, CalendarRule, CalendarTime } from './readEvents';
 
 type RuleParts = ICAL.Recur['parts'];
 
-const SUPPORTED_FREQUENCIES = ['DAILY', 'WEEKLY', 'MONTHLY', 'YEARLY'];
+interface SplitRule {
+  generator: ICAL.Recur;
+  filter: RuleParts;
+  /** Keeps every nth year, for a yearly rule that is generated month by month. */
+  yearInterval?: number;
+}
 
 /**
- * Separates the parts that only filter a daily or weekly rule. ical.js never returns
- * when such a filter matches no date, so the caller applies them between bounded steps.
+ * Separates the parts that only filter dates, which the caller applies between bounded steps. Given such
+ * parts, ical.js ignores INTERVAL, overflows short months, or never returns when no date matches.
  */
-function splitRuleParts({ freq, parts }: ICAL.Recur): { generating: RuleParts; filtering: RuleParts } {
+function splitRule({ freq, interval, wkst, parts }: ICAL.Recur): SplitRule {
   const { BYHOUR, BYMINUTE, BYSECOND, ...dateParts } = parts;
-  if (freq === 'DAILY') return { generating: {}, filtering: dateParts };
-  if (freq !== 'WEEKLY') return { generating: dateParts, filtering: {} };
-  const { BYDAY, ...filtering } = dateParts;
-  return { generating: BYDAY ? { BYDAY } : {}, filtering };
+  const createGenerator = (generatingParts: RuleParts, step = { freq, interval }): ICAL.Recur =>
+    Object.assign(new ICAL.Recur({ ...step, wkst }), { parts: generatingParts });
+
+  if (freq === 'DAILY') return { generator: createGenerator({}), filter: dateParts };
+  if (freq === 'WEEKLY') {
+    const { BYDAY, ...filter } = dateParts;
+    return { generator: createGenerator(BYDAY ? { BYDAY } : {}), filter };
+  }
+  const { BYMONTH, ...dayParts } = dateParts;
+  if (freq === 'MONTHLY' || !BYMONTH) return { generator: createGenerator(dayParts), filter: { BYMONTH } };
+  const generator = createGenerator(dayParts, { freq: 'MONTHLY', interval: 1 });
+  return { generator, filter: { BYMONTH }, yearInterval: interval };
 }
 
 function matchesFilter(day: ICAL.Time, filter: RuleParts, weekStart: ICAL.Recur['wkst']): boolean {
@@ -49,11 +62,10 @@ interface ExpansionOptions {
 }
 
 function iterateRule(start: CalendarTime, rule: CalendarRule, options: ExpansionOptions): CalendarTime[] {
-  const { freq, interval, wkst, count } = rule.recurrence;
-  const { generating, filtering } = splitRuleParts(rule.recurrence);
-  const generator = new ICAL.Recur({ freq, interval, wkst });
-  generator.parts = generating;
-  const iterator = generator.iterator(ICAL.Time.fromDateString(start.date));
+  const { wkst, count } = rule.recurrence;
+  const { generator, filter, yearInterval = 1 } = splitRule(rule.recurrence);
+  const firstDay = ICAL.Time.fromDateString(start.date);
+  const iterator = generator.iterator(firstDay);
   const isAfterUntil = rule.until ? createUntilCheck(start, rule.until, options.timeZone) : () => false;
 
   const times: CalendarTime[] = [];
@@ -61,17 +73,20 @@ function iterateRule(start: CalendarTime, rule: CalendarRule, options: Expansion
     options.onStep();
     const date = day.toString();
     if (date > options.endDate || isAfterUntil(date)) break;
-    if (matchesFilter(day, filtering, wkst)) times.push({ ...start, date });
+    const isInActiveYear = (day.year - firstDay.year) % yearInterval === 0;
+    if (isInActiveYear && matchesFilter(day, filter, wkst)) times.push({ ...start, date });
   }
   return times;
 }
 
+function isSupported({ freq, parts }: ICAL.Recur): boolean {
+  if (freq === 'DAILY' || freq === 'WEEKLY') return !parts.BYSETPOS && !parts.BYYEARDAY;
+  if (freq === 'YEARLY') return !parts.BYSETPOS || parts.BYMONTH?.length === 1;
+  return freq === 'MONTHLY';
+}
+
 export function expandRule(event: CalendarEvent, rule: CalendarRule, options: ExpansionOptions): CalendarTime[] {
-  const { freq, parts } = rule.recurrence;
-  const hasUnsupportedPart = (freq === 'DAILY' || freq === 'WEEKLY') && (parts.BYSETPOS ?? parts.BYYEARDAY);
-  if (!SUPPORTED_FREQUENCIES.includes(freq) || hasUnsupportedPart) {
-    throw new BinCalendarError('unsupportedRule', event.title);
-  }
+  if (!isSupported(rule.recurrence)) throw new BinCalendarError('unsupportedRule', event.title);
   try {
     return iterateRule(event.start, rule, options);
   } catch (error) {
