@@ -4,10 +4,12 @@ import type { DemoSeedContext } from './seedContext';
 import { seedHomeFile } from './seedHomeFile';
 import { seedInbox } from './seedInbox';
 import { seedPlan } from './seedPlan';
+import { seedRenovations } from './seedRenovations';
 
 export async function seedDemoHome(context: DemoSeedContext): Promise<void> {
   await seedHome(context);
   await seedRooms(context);
+  await seedRenovations(context);
   await seedPlan(context);
   await seedHomeFile(context);
   await seedInbox(context);
