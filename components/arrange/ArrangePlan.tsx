@@ -123,7 +123,7 @@ export function ArrangePlan(props: ArrangePlanProps): ReactElement {
       shape={createFloorPlanShape(
         room,
         rooms.filter((other) => other !== room),
-        furniture.filter(({ roomId }) => roomId === room.id),
+        furniture.filter(({ roomId, kind }) => roomId === room.id && kind !== 'rug'),
       )}
       viewport={viewport}
       preview={preview}
@@ -160,7 +160,7 @@ export function ArrangePlan(props: ArrangePlanProps): ReactElement {
             viewport={viewport}
             preview={preview}
           >
-            <View className="flex-1 rounded-full border-2 border-ink bg-highlight" />
+            <View testID="selected-opening" className="flex-1 rounded-full border-2 border-ink bg-highlight" />
           </PlacedLayer>
         )}
       </View>

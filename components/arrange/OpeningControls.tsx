@@ -7,7 +7,7 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Footnote } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { resizeOpening, stepOpening, type OpeningSize } from '@/domain/arrange/openingEdits';
+import { getCornerDistance, resizeOpening, stepOpening, type OpeningSize } from '@/domain/arrange/openingEdits';
 import { formatLength } from '@/domain/numbers';
 import type { ArrangeActions } from '@/hooks/arrange/useArrangeActions';
 import type { Opening, Room } from '@/types/records';
@@ -69,6 +69,9 @@ function OpeningFields({
               label={t('arrange.moveAnticlockwise')}
               onPress={() => step(-1)}
             />
+            <Text variant="emphasis" aria-live="polite" className="shrink text-center">
+              {formatLength(getCornerDistance(room, opening))}
+            </Text>
             <IconButton
               variant="plain"
               icon="chevron-forward"

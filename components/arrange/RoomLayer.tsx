@@ -19,6 +19,7 @@ import { PlacedLayer } from './PlacedLayer';
 const MARGIN = 8;
 const LABEL_HEIGHT = 56;
 const MIN_NAME_SPACE = 30;
+const MIN_LABEL_WIDTH = 44;
 const MIN_AREA_SPACE = 52;
 
 interface RoomLayerProps {
@@ -78,7 +79,7 @@ export function RoomLayer({ room, shape, viewport, preview, isSelected }: RoomLa
           </Svg>
         </Animated.View>
       )}
-      {labelSpace >= MIN_NAME_SPACE && (
+      {labelSpace >= MIN_NAME_SPACE && labelWidth >= MIN_LABEL_WIDTH && (
         <Animated.View
           style={[
             styles.label,

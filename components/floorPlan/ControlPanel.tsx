@@ -4,11 +4,19 @@ import { ScrollView, View } from 'react-native';
 import { useBottomPadding } from '@/components/layout/useBottomPadding';
 import { shadows } from '@/config/theme';
 
+interface ControlPanelProps {
+  maxHeight?: `${number}%`;
+  children: ReactNode;
+}
+
 /** A panel under a plan or the camera. It is as tall as its content, and scrolls before it would hide them. */
-export function ControlPanel({ children }: { children: ReactNode }): ReactElement {
+export function ControlPanel({ maxHeight = '52%', children }: ControlPanelProps): ReactElement {
   const paddingBottom = useBottomPadding();
   return (
-    <View className="max-h-[52%] w-full max-w-content self-center rounded-t-sheet bg-background" style={shadows.panel}>
+    <View
+      className="w-full max-w-content self-center rounded-t-sheet bg-background"
+      style={[shadows.panel, { maxHeight }]}
+    >
       <ScrollView bounces={false}>
         <View className="gap-3 px-page pt-page" style={{ paddingBottom }}>
           {children}

@@ -36,6 +36,18 @@ function getLineProps({ start, end }: Segment): Record<'x1' | 'y1' | 'x2' | 'y2'
   return { x1: start.x, y1: start.y, x2: end.x, y2: end.y };
 }
 
+/** Consecutive walls that meet form one line, which gives their corner a clean joint at any angle. */
+function getWallPath(walls: readonly Segment[]): string {
+  return walls
+    .map(({ start, end }, index) => {
+      const previous = walls[index - 1];
+      return previous && getDistance(previous.end, start) < 1
+        ? `L${formatPoints([end])}`
+        : `M${formatPoints([start, end])}`;
+    })
+    .join(' ');
+}
+
 /** The leaf, and the quarter circle that it sweeps into the room. */
 function getSwingPath(door: Segment, outline: PlanShape['outline']): string {
   const direction = getSegmentDirection(door);
@@ -107,7 +119,7 @@ export function PlanGraphic({
         />
       ))}
       <Path
-        d={walls.map(({ start, end }) => `M${formatPoints([start, end])}`).join(' ')}
+        d={getWallPath(walls)}
         fill="none"
         stroke={wallColor}
         strokeWidth={getWallWidth(viewport.scale)}

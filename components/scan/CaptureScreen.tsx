@@ -54,7 +54,7 @@ export function CaptureScreen({
         }
       />
       <View className="w-full max-w-content flex-1 self-center px-3 pb-3">
-        <View className="flex-1 overflow-hidden rounded-sheet bg-ink">
+        <View className="flex-1 overflow-hidden rounded-sheet bg-track">
           <CaptureView
             ref={captureRef}
             onSnapshot={isGuided ? undefined : receiveSnapshot}
@@ -70,7 +70,7 @@ export function CaptureScreen({
           />
         </View>
       </View>
-      <ControlPanel>
+      <ControlPanel maxHeight="60%">
         <ScanProgress session={session} markers={markers} />
         {isGuided ? (
           <MarkingControls controller={controller} aim={aim} />

@@ -20,6 +20,7 @@ export function ScanProgress({ session: { capture, walkRooms }, markers }: ScanP
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const windowCount = capture.openings.filter(({ kind }) => kind === 'window').length;
+  const isEmpty = capture.walls.length + walkRooms.length + markers.length === 0;
   const counts = [
     { name: 'walls', count: capture.walls.length },
     { name: 'windows', count: windowCount },
@@ -28,8 +29,14 @@ export function ScanProgress({ session: { capture, walkRooms }, markers }: ScanP
 
   return (
     <View className="flex-row gap-2.5" style={{ minHeight: height * WINDOW_HEIGHT_SHARE }}>
-      <View className="flex-1 overflow-hidden rounded-card border border-border bg-card">
-        <PlanPreview label={t('scan.livePlan')} {...createLivePlan(capture, walkRooms, markers)} />
+      <View className="flex-1 justify-center overflow-hidden rounded-card border border-border bg-card">
+        {isEmpty ? (
+          <Text variant="caption" color="muted" className="p-3 text-center">
+            {t('scan.emptyPlan')}
+          </Text>
+        ) : (
+          <PlanPreview label={t('scan.livePlan')} {...createLivePlan(capture, walkRooms, markers)} />
+        )}
       </View>
       <View className="min-w-[92px] justify-evenly rounded-card bg-inset px-3">
         {counts.map(({ name, count }) => (

@@ -11,13 +11,12 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Footnote } from '@/components/ui/Notice';
 import { createRoomPlanShape } from '@/domain/arrange/planShape';
-import { getRoomArea } from '@/domain/geometry';
 import { listFloors } from '@/domain/rooms/floors';
 import { getRoomFormValues, roomFormSchema, type RoomInput } from '@/domain/rooms/roomForm';
 import type { ScannedRoom } from '@/domain/scan/capture';
 import { suggestRoomName } from '@/domain/scan/names';
 import { alignWithRoom } from '@/domain/scan/rescan';
-import { applyReview, getMeasuredInput, scaleDetectedFurniture } from '@/domain/scan/review';
+import { applyReview, getMeasuredInput, getReviewedArea, scaleDetectedFurniture } from '@/domain/scan/review';
 import type { Walk } from '@/domain/scan/walk';
 import { useHomeDatabase } from '@/hooks/records';
 import { useOfferedItems } from '@/hooks/scan/useOfferedItems';
@@ -67,7 +66,6 @@ export function ScanReview({
   const typedInput = roomFormSchema.safeParse({ ...useWatch({ control: form.control }), name: '-' }).data;
   const previewRoom = applyReview(scanned, typedInput ?? measuredInput, database.createId);
   const previewShape = createRoomPlanShape(previewRoom, scaleDetectedFurniture(items, scanned, previewRoom));
-  const areaShare = getRoomArea(scanned) / (scanned.widthM * scanned.lengthM);
 
   const save = useAction(
     (input: RoomInput) =>
@@ -103,7 +101,7 @@ export function ScanReview({
           message={t(rescannedRoom ? 'scan.review.rescanAdvice' : 'scan.review.advice')}
         />
       </View>
-      <RoomFields form={form} getArea={(widthM, lengthM) => widthM * lengthM * areaShare} />
+      <RoomFields form={form} getArea={(widthM, lengthM) => getReviewedArea(scanned, widthM, lengthM)} />
       {offeredItems.length > 0 && (
         <DetectedItemList items={offeredItems} excludedIndexes={excludedIndexes} onChange={setExcludedIndexes} />
       )}

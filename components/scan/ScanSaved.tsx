@@ -45,7 +45,7 @@ export function ScanSaved({ title, room, isTracking, onScanNext }: ScanSavedProp
           />
         )}
       </View>
-      <ControlPanel>
+      <ControlPanel maxHeight="60%">
         <View className="gap-1">
           <Text role="heading" variant="title" numberOfLines={2}>
             {t('scan.saved.title', { name: room.name })}

@@ -5,6 +5,7 @@ import Svg, { G, Polygon, Rect } from 'react-native-svg';
 import { colors, sceneColors } from '@/config/theme';
 import { getFootprintPolygon } from '@/domain/furniture/placement';
 import {
+  convertToFloorPoint,
   getDistance,
   getMidpoint,
   getPolygonEdges,
@@ -14,18 +15,20 @@ import {
   type Point,
   type Segment,
 } from '@/domain/geometry';
-import type { RoomCapture } from '@/domain/scan/capture';
+import type { CapturedObject, RoomCapture } from '@/domain/scan/capture';
 
 import type { SampleCapture } from './sampleCaptures';
 
 export const EYE_HEIGHT_M = 1.45;
 const NEAR_PLANE_M = 0.05;
+const BOARD_THICKNESS_M = 0.05;
 const FOCAL_LENGTH = 62;
 const OBJECT_COLORS: Record<string, string> = {
   sofa: sceneColors.green,
   television: colors.ink,
   refrigerator: sceneColors.tile,
   stove: sceneColors.wallTop,
+  sink: sceneColors.tile,
 };
 
 interface Vertex extends Point {
@@ -60,6 +63,27 @@ function createUprightFace(segment: Segment, bottomM: number, heightM: number): 
   };
 }
 
+/** A sofa and a table are a few boxes each, so that they can be recognised. */
+function listBoxes(object: CapturedObject): CapturedObject[] {
+  const { widthM, depthM, heightM } = object;
+  const createBox = (x: number, y: number, size: Partial<CapturedObject>): CapturedObject => ({
+    ...object,
+    ...convertToFloorPoint(object, { x, y }),
+    ...size,
+  });
+  if (object.category === 'sofa') {
+    return [
+      createBox(0, -depthM * 0.375, { depthM: depthM / 4 }),
+      createBox(0, depthM * 0.125, { depthM: depthM * 0.75, heightM: heightM / 2 }),
+    ];
+  }
+  if (object.category !== 'table') return [object];
+  const legs = [-0.4, 0.4].flatMap((x) =>
+    [-0.4, 0.4].map((y) => createBox(x * widthM, y * depthM, { widthM: BOARD_THICKNESS_M, depthM: BOARD_THICKNESS_M })),
+  );
+  return [...legs, createBox(0, 0, { elevationM: heightM - BOARD_THICKNESS_M, heightM: BOARD_THICKNESS_M })];
+}
+
 /** From far to near, for the painter's algorithm. */
 function listFaces({ capture, viewpoint }: SampleCapture, detected: RoomCapture): Face[] {
   const sortByDistance = <Item,>(items: Item[], getCenter: (item: Item) => Point): Item[] =>
@@ -80,19 +104,21 @@ function listFaces({ capture, viewpoint }: SampleCapture, detected: RoomCapture)
       ...(opening.kind === 'window' ? { color: sceneColors.glass, shade: 0 } : { color: sceneColors.wood }),
       isDetected: detected.openings.includes(opening),
     })),
-    ...sortByDistance(capture.objects, (object) => object).flatMap((object) => {
-      const footprint = getFootprintPolygon(object);
-      const topM = object.elevationM + object.heightM;
-      const style = {
-        color: OBJECT_COLORS[object.category] ?? sceneColors.wood,
-        isDetected: detected.objects.includes(object),
-      };
-      const sides = sortByDistance(getPolygonEdges(footprint), ({ start, end }) => getMidpoint(start, end)).map(
-        (edge) => ({ ...createUprightFace(edge, object.elevationM, object.heightM), ...style }),
-      );
-      const top = { vertices: footprint.map((corner) => ({ ...corner, heightM: topM })), shade: 0, ...style };
-      return topM < EYE_HEIGHT_M ? [...sides, top] : sides;
-    }),
+    ...sortByDistance(capture.objects, (object) => object).flatMap((whole) =>
+      listBoxes(whole).flatMap((object) => {
+        const footprint = getFootprintPolygon(object);
+        const topM = object.elevationM + object.heightM;
+        const style = {
+          color: OBJECT_COLORS[object.category] ?? sceneColors.wood,
+          isDetected: detected.objects.includes(whole),
+        };
+        const sides = sortByDistance(getPolygonEdges(footprint), ({ start, end }) => getMidpoint(start, end)).map(
+          (edge) => ({ ...createUprightFace(edge, object.elevationM, object.heightM), ...style }),
+        );
+        const top = { vertices: footprint.map((corner) => ({ ...corner, heightM: topM })), shade: 0, ...style };
+        return topM < EYE_HEIGHT_M ? [...sides, top] : sides;
+      }),
+    ),
   ];
 }
 

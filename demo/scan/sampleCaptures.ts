@@ -55,6 +55,7 @@ export const SAMPLE_KITCHEN: SampleCapture = {
       ],
       objects: [
         createObject('storage', [4.92, 0.38, 0], [2.2, 0.6, 0.9]),
+        createObject('sink', [4.95, 0.38, 0], [0.6, 0.4, 0.15], { elevationM: 0.76 }),
         createObject('stove', [4.1, 1.05, 270], [0.6, 0.6, 0.9]),
         createObject('refrigerator', [4.12, 1.75, 270], [0.65, 0.65, 1.8]),
         createObject('table', [6.8, 3.1, 90], [1.3, 0.8, 0.75]),

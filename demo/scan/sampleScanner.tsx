@@ -19,7 +19,9 @@ import { encodeRoomPlan } from './syntheticRoom';
 const FRAME_INTERVAL_MS = 50;
 const TURN_DURATION_MS = 9000;
 const FULL_TURN_DEG = 360;
-const START_YAW_DEG = 245;
+const START_YAW_DEG = 215;
+/** Things are detected a little after they have passed the middle of the picture. */
+const LOOK_AHEAD_DEG = 20;
 const PITCH_DEG = -12;
 
 /** The parts of the sample that the camera has passed after turning by `turnDeg`. */
@@ -81,7 +83,7 @@ export function SampleCaptureView({
     },
   }));
 
-  const yawDeg = START_YAW_DEG + (isMotionReduced ? 0 : turnDeg);
+  const yawDeg = START_YAW_DEG + LOOK_AHEAD_DEG + (isMotionReduced ? 0 : turnDeg);
   return <SampleRoomPicture sample={playback.sample} detected={detected} yawDeg={yawDeg} pitchDeg={PITCH_DEG} />;
 }
 

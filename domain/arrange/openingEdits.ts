@@ -140,6 +140,12 @@ export function replaceOpening(
   ];
 }
 
+/** The distance from the start of its wall to the opening's nearer edge. */
+export function getCornerDistance(room: RoomWithOpenings, opening: Opening): number {
+  const wall = getRoomWalls(room)[opening.wallIndex];
+  return wall ? Math.max(0, getOpeningSpan(opening, wall).startM) : 0;
+}
+
 /** The centre of the opening and the direction of its wall, in floor coordinates. */
 export function getOpeningPlacement(room: PlacedRoom, opening: Opening): Placement {
   const direction = getPlacedWalls(room)[opening.wallIndex]?.direction ?? { x: 1, y: 0 };

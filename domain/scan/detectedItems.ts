@@ -1,6 +1,6 @@
 import { MAXIMUM_ITEM_SIZE_M, MINIMUM_ITEM_SIZE_M, type FurnitureKind } from '@/domain/furniture/catalog';
-import type { Footprint } from '@/domain/furniture/placement';
-import { clampNumber, normalizeDegrees } from '@/domain/geometry';
+import { getFootprintPolygon, type Footprint } from '@/domain/furniture/placement';
+import { clampNumber, isPointInPolygon, normalizeDegrees } from '@/domain/geometry';
 import { roundToDecimals } from '@/domain/numbers';
 
 import type { CapturedObject, ScannedRoom } from './capture';
@@ -31,25 +31,32 @@ export interface DetectedItem {
   appliance: ApplianceCategory | null;
 }
 
-function getStorageKind({ attributes, elevationM, heightM }: CapturedObject, isKitchen: boolean): FurnitureKind | null {
+type Surroundings = Pick<ScannedRoom, 'objects' | 'sectionLabels'>;
+
+function isSinkUnit(storage: CapturedObject, objects: readonly CapturedObject[]): boolean {
+  return objects.some((other) => other.category === 'sink' && isPointInPolygon(other, getFootprintPolygon(storage)));
+}
+
+function getStorageKind({ attributes, elevationM, heightM }: CapturedObject, hasSink: boolean): FurnitureKind | null {
   if (elevationM > MAX_FLOOR_ELEVATION_M) return null;
   if (attributes.includes('shelf')) return 'bookcase';
   if (heightM >= MIN_WARDROBE_HEIGHT_M) return 'wardrobe';
-  return isKitchen ? 'counter' : 'sideboard';
+  return hasSink ? 'counter' : 'sideboard';
 }
 
-function getFurnitureKind(object: CapturedObject, sectionLabels: readonly string[]): FurnitureKind | null {
-  const isKitchen = sectionLabels.includes('kitchen');
+function getFurnitureKind(object: CapturedObject, { objects, sectionLabels }: Surroundings): FurnitureKind | null {
   switch (object.category) {
     case 'sofa':
       return object.attributes.includes('singleSeat') ? 'armchair' : 'sofa';
     case 'table':
       return object.attributes.includes('coffee') ? 'coffeeTable' : 'table';
     case 'storage':
-      return getStorageKind(object, isKitchen);
-    case 'sink':
-      // A kitchen sink is part of the counter.
-      return isKitchen ? null : 'basin';
+      return getStorageKind(object, isSinkUnit(object, objects));
+    case 'sink': {
+      // A sink in a cabinet or a kitchen worktop is no separate piece.
+      const isInCabinet = objects.some((other) => other.category === 'storage' && isSinkUnit(other, [object]));
+      return isInCabinet || sectionLabels.includes('kitchen') ? null : 'basin';
+    }
     default:
       return FURNITURE_KINDS_BY_CATEGORY[object.category] ?? null;
   }
@@ -59,13 +66,10 @@ function getItemSize(sizeM: number): number {
   return roundToDecimals(clampNumber(sizeM, MINIMUM_ITEM_SIZE_M, MAXIMUM_ITEM_SIZE_M), 2);
 }
 
-export function listDetectedItems({
-  objects,
-  sectionLabels,
-}: Pick<ScannedRoom, 'objects' | 'sectionLabels'>): DetectedItem[] {
-  return objects
+export function listDetectedItems(room: Surroundings): DetectedItem[] {
+  return room.objects
     .map((object) => {
-      const kind = getFurnitureKind(object, sectionLabels);
+      const kind = getFurnitureKind(object, room);
       return {
         furniture: kind && {
           kind,

@@ -1,4 +1,4 @@
-import { getRoomPolygon, type RoomShape } from '@/domain/geometry';
+import { getRoomArea, getRoomPolygon, type RoomShape } from '@/domain/geometry';
 import { roundToDecimals } from '@/domain/numbers';
 import { getRoundedArea } from '@/domain/rooms/measurements';
 import { setOpeningCounts } from '@/domain/rooms/openings';
@@ -29,6 +29,13 @@ export function getMeasuredInput(scanned: ScannedRoom, { name, floor }: Pick<Roo
 /** The form shows centimetres. A value that the resident left alone keeps its measured millimetres. */
 function chooseDimension(measuredM: number, enteredM: number): number {
   return roundToDecimals(measuredM, 2) === enteredM ? measuredM : enteredM;
+}
+
+/** The area that `applyReview` gives for these sizes, before rounding. */
+export function getReviewedArea(scanned: ScannedRoom, widthM: number, lengthM: number): number {
+  const widthRatio = chooseDimension(scanned.widthM, widthM) / scanned.widthM;
+  const lengthRatio = chooseDimension(scanned.lengthM, lengthM) / scanned.lengthM;
+  return getRoomArea(scanned) * widthRatio * lengthRatio;
 }
 
 function isRectangle({ widthM, lengthM, floorPolygon }: ScannedRoom): boolean {
