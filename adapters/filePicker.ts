@@ -17,4 +17,6 @@ export interface FilePicker {
   /** Returns the result of a photo picker whose calling activity Android destroyed. */
   getPendingPhotos(): Promise<PickedFile[]>;
   readBytes(uri: string): Promise<Uint8Array>;
+  /** Deletes a picked or converted file from the app's cache. Any other location is left alone. */
+  removeTemporaryFile(uri: string): void;
 }

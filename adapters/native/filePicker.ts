@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
 import type { FilePicker, PickedFile } from '../filePicker';
@@ -44,5 +44,11 @@ export const nativeFilePicker: FilePicker = {
 
   readBytes(uri) {
     return new File(uri).bytes();
+  },
+
+  removeTemporaryFile(uri) {
+    if (!uri.startsWith(Paths.cache.uri)) return;
+    const file = new File(uri);
+    if (file.exists) file.delete();
   },
 };

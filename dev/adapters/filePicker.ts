@@ -12,4 +12,6 @@ export const browserFilePicker: FilePicker = {
   async readBytes(uri) {
     return new Uint8Array(await (await fetch(uri)).arrayBuffer());
   },
+
+  removeTemporaryFile: (uri) => URL.revokeObjectURL(uri),
 };

@@ -6,7 +6,7 @@ import type { PickedFile } from '@/adapters/filePicker';
 import { type AttachedFile, PDF_MIME_TYPE } from '@/domain/media/fileChecks';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useHomeSession } from '@/hooks/useHomeSession';
-import { importDocument, importPhoto } from '@/services/media/importFiles';
+import { importPickedFile } from '@/services/media/importFiles';
 import { runRecoverablePicker } from '@/services/media/interruptedPicker';
 import { takeRecoveredPick } from '@/stores/pickerRecoveryStore';
 
@@ -66,14 +66,14 @@ export function useFileImport(options: FileImportOptions): FileImport {
   });
 
   async function importFiles(pickedFiles: PickedFile[], source: ImportSource): Promise<void> {
-    const importFile = source === 'file' ? importDocument : importPhoto;
+    const kind = source === 'file' ? 'document' : 'photo';
     const attachedFiles: AttachedFile[] = [];
     const messages: string[] = [];
     setIsImporting(true);
     // One at a time, because each decoded photo takes up to 200 MB.
     for (const pickedFile of pickedFiles) {
       try {
-        attachedFiles.push(await importFile({ files: services.files, adapters }, pickedFile));
+        attachedFiles.push(await importPickedFile({ files: services.files, adapters }, pickedFile, kind));
       } catch (error) {
         messages.push(describeImportError(error, pickedFile.name));
       }

@@ -1,4 +1,4 @@
-import { importDocument, importPhoto } from './importFiles';
+import { importPickedFile } from './importFiles';
 
 const COMPLETE_PDF = '%PDF-1.7\ncontent\n%%EOF\n';
 
@@ -10,7 +10,10 @@ function createDependencies(content: string) {
   return {
     files: { storeFile: jest.fn(async () => '/files/id') },
     adapters: {
-      filePicker: { readBytes: jest.fn(async () => new Uint8Array(Buffer.from(content))) },
+      filePicker: {
+        readBytes: jest.fn(async () => new Uint8Array(Buffer.from(content))),
+        removeTemporaryFile: jest.fn(),
+      },
       imageConverter: { convertToJpeg },
     },
   };
@@ -19,6 +22,9 @@ function createDependencies(content: string) {
 function buildPickedFile(overrides = {}) {
   return { uri: 'file:///picked', name: 'Invoice.pdf', sizeBytes: null, ...overrides };
 }
+
+const importPhoto = (dependencies, file) => importPickedFile(dependencies, file, 'photo');
+const importDocument = (dependencies, file) => importPickedFile(dependencies, file, 'document');
 
 it('keeps the name of "Förmlich.pdf"', async () => {
   const file = await importDocument(createDependencies(COMPLETE_PDF), buildPickedFile({ name: 'Fo\u0308rmlich.PDF' }));
@@ -58,4 +64,13 @@ it('rejects a photo of 108 megapixels', async () => {
 it('accepts the photo of a 50-megapixel sensor', async () => {
   const photo = buildPickedFile({ name: null, pixelCount: 8160 * 6144 });
   await expect(importPhoto(createDependencies('image'), photo)).resolves.toMatchObject({ fileName: 'Photo.jpg' });
+});
+
+it('leaves no temporary copy of an imported photo', async () => {
+  const dependencies = createDependencies('image');
+  await importPhoto(dependencies, buildPickedFile());
+  expect(dependencies.adapters.filePicker.removeTemporaryFile.mock.calls).toEqual([
+    ['file:///converted.jpg'],
+    ['file:///picked'],
+  ]);
 });

@@ -20,7 +20,10 @@ const MAX_STORED_PIXEL_COUNT = 5_000_000;
 
 export interface ImportDependencies {
   files: Pick<FileService, 'storeFile'>;
-  adapters: { filePicker: Pick<FilePicker, 'readBytes'>; imageConverter: Pick<ImageConverter, 'convertToJpeg'> };
+  adapters: {
+    filePicker: Pick<FilePicker, 'readBytes' | 'removeTemporaryFile'>;
+    imageConverter: Pick<ImageConverter, 'convertToJpeg'>;
+  };
 }
 
 function createFileName({ name }: PickedFile, extension: string): string {
@@ -28,7 +31,7 @@ function createFileName({ name }: PickedFile, extension: string): string {
 }
 
 /** Stores the photo as an upright, resized JPEG without metadata. The original is never stored. */
-export async function importPhoto({ files, adapters }: ImportDependencies, photo: PickedFile): Promise<AttachedFile> {
+async function importPhoto({ files, adapters }: ImportDependencies, photo: PickedFile): Promise<AttachedFile> {
   assertFileSize(photo.sizeBytes);
   assertPixelCount(photo.pixelCount);
   const uri = await adapters.imageConverter.convertToJpeg(photo.uri, MAX_STORED_PIXEL_COUNT).catch((cause: unknown) => {
@@ -36,11 +39,15 @@ export async function importPhoto({ files, adapters }: ImportDependencies, photo
     throw error instanceof StorageFullError ? error : new FileRejectedError('unreadable', { cause });
   });
   const description = { fileName: createFileName(photo, 'jpg'), mimeType: JPEG_MIME_TYPE };
-  return { ...description, fileUrl: await files.storeFile({ ...description, source: { uri } }) };
+  try {
+    return { ...description, fileUrl: await files.storeFile({ ...description, source: { uri } }) };
+  } finally {
+    adapters.filePicker.removeTemporaryFile(uri);
+  }
 }
 
 /** Stores a PDF unchanged and anything else as a photo. The content decides, as a picker's MIME type may be absent. */
-export async function importDocument(dependencies: ImportDependencies, file: PickedFile): Promise<AttachedFile> {
+async function importDocument(dependencies: ImportDependencies, file: PickedFile): Promise<AttachedFile> {
   assertFileSize(file.sizeBytes);
   const bytes = await dependencies.adapters.filePicker.readBytes(file.uri);
   assertFileSize(bytes.length);
@@ -49,4 +56,17 @@ export async function importDocument(dependencies: ImportDependencies, file: Pic
 
   const description = { fileName: createFileName(file, 'pdf'), mimeType: PDF_MIME_TYPE };
   return { ...description, fileUrl: await dependencies.files.storeFile({ ...description, source: { uri: file.uri } }) };
+}
+
+/** Imports the file and deletes the picker's copy, which still has its location data. */
+export async function importPickedFile(
+  dependencies: ImportDependencies,
+  file: PickedFile,
+  kind: 'photo' | 'document',
+): Promise<AttachedFile> {
+  try {
+    return await (kind === 'photo' ? importPhoto : importDocument)(dependencies, file);
+  } finally {
+    dependencies.adapters.filePicker.removeTemporaryFile(file.uri);
+  }
 }

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { chromium, type Page, type ViewportSize } from '@playwright/test';
 
+import { findChromium } from '../findChromium';
 import {
   RECEIPT_SIZE,
   renderKitchen,
@@ -67,7 +68,7 @@ const REPORTS = {
 };
 
 async function generateSampleFiles(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium' });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage();
   const files: Record<string, string> = {
     kitchenPhoto: await renderJpeg(page, ROOM_PICTURE_SIZE, renderKitchen()),
