@@ -14,10 +14,10 @@ test('the plan in the demo', async ({ page, capture }) => {
   await capture('reminder-overdue');
   await pressButton(page, 'Move this date');
   await capture('reminder-move');
-  await pressButton(page, 'Close');
+  await page.keyboard.press('Escape');
   await pressButton(page, 'More actions');
   await capture('reminder-delete');
-  await pressButton(page, 'Close');
+  await page.keyboard.press('Escape');
   await pressButton(page, 'Edit');
   await capture('reminder-edit');
   await pressButton(page, 'Back');
