@@ -1,47 +1,45 @@
-import { rmSync } from 'node:fs';
-import { join } from 'node:path';
-
 import Database from 'libsql';
 
-import type { SqliteAdapter } from '@/adapters/sqlite';
+import type { SqliteAdapter, SqliteValue } from '@/adapters/sqlite';
 
-/**
- * Real SQLite for tests. With `directory` the databases are files in it; otherwise they are held in memory.
- * Either way a database keeps its content when it is closed and opened again.
- */
-export function createTestSqlite(directory?: string): SqliteAdapter {
-  const databases = new Map<string, Database.Database>();
+type Query = (parameters: SqliteValue[]) => unknown[][];
 
-  function closeDatabase(name: string) {
-    databases.get(name)?.close();
-    databases.delete(name);
-  }
+function prepareQuery(database: Database.Database, sql: string): Query {
+  const statement = database.prepare(sql);
+  if (statement.columns().length > 0) return (parameters) => Array.from(statement.raw().all(parameters));
+  return (parameters) => {
+    statement.run(parameters);
+    return [];
+  };
+}
+
+/** Real SQLite in memory. A database keeps its committed content when it is closed and opened again. */
+export function createTestSqlite(): SqliteAdapter {
+  const databases = new Map<string, { database: Database.Database; queries: Map<string, Query> }>();
 
   return {
     async openDatabase(name) {
-      const database = databases.get(name) ?? new Database(directory ? join(directory, name) : ':memory:');
-      databases.set(name, database);
+      const { database, queries } = databases.get(name) ?? { database: new Database(':memory:'), queries: new Map() };
+      databases.set(name, { database, queries });
       return {
         async execute(sql, parameters) {
-          const statement = database.prepare(sql);
-          if (statement.columns().length === 0) {
-            statement.run(parameters);
-            return [];
-          }
-          return Array.from(statement.raw().all(parameters) as unknown[][]);
+          const query = queries.get(sql) ?? prepareQuery(database, sql);
+          // Preparing is libsql's slowest step. A pragma takes effect there, and a failed statement is not reset.
+          queries.delete(sql);
+          const rows = query(parameters);
+          if (!sql.startsWith('pragma')) queries.set(sql, query);
+          return rows;
         },
         isInTransaction: async () => database.inTransaction,
         async close() {
-          if (directory) closeDatabase(name);
-          else if (database.inTransaction) database.exec('rollback');
+          if (database.inTransaction) database.exec('rollback');
         },
       };
     },
 
     async deleteDatabase(name) {
-      closeDatabase(name);
-      if (!directory) return;
-      for (const suffix of ['', '-wal', '-shm']) rmSync(join(directory, name + suffix), { force: true });
+      databases.get(name)?.database.close();
+      databases.delete(name);
     },
   };
 }

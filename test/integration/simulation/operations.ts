@@ -1,6 +1,12 @@
 import type { HomeDatabase } from '@/db/homeDatabase';
+import { SAMPLE_KITCHEN, SAMPLE_LIVING_ROOM } from '@/demo/scan/sampleCaptures';
+import { encodeRoomPlan } from '@/demo/scan/syntheticRoom';
+import { parseRoomPlan } from '@/domain/scan/parseRoomPlan';
+import { getMeasuredInput } from '@/domain/scan/review';
 import { completeOccurrence, reopenReminders } from '@/services/reminders/occurrenceActions';
 import { createReminder, deleteReminder, updateReminder } from '@/services/reminders/reminderEdits';
+import { deleteRoom } from '@/services/rooms/deleteRoom';
+import { saveRescan } from '@/services/scan/saveScan';
 import { buildFields } from '@/test/support/recordFactories';
 
 import type { Random } from './random';
@@ -41,9 +47,12 @@ const renameRoom = withRecord('room', ({ id }, { database, label }) =>
   database.repositories.room.update(id, { name: label }),
 );
 
-const rescanRoom = withRecord('room', ({ id }, { database, random }) =>
-  database.repositories.room.update(id, { widthM: 2 + random.nextInteger(5), source: 'scan' }),
-);
+const SCANNED_ROOMS = [SAMPLE_KITCHEN, SAMPLE_LIVING_ROOM].map(({ capture }) => parseRoomPlan(encodeRoomPlan(capture)));
+
+const rescanRoom = withRecord('room', ({ id, floor }, { database, random, label }) => {
+  const scanned = random.pickItem(SCANNED_ROOMS);
+  return saveRescan(database, { scanned, input: getMeasuredInput(scanned, { name: label, floor }), items: [] }, id);
+});
 
 export const addRoom: Operation = ({ database, label }) =>
   database.repositories.room.create(buildFields('room', { name: label }));
@@ -58,7 +67,7 @@ export const OPERATIONS: Operation[] = [
   renameRoom,
   rescanRoom,
   rescanRoom,
-  withRecord('room', ({ id }, { database }) => database.repositories.room.remove(id)),
+  withRecord('room', ({ id }, { database }) => deleteRoom(database, id, 'move')),
   addReminder,
   completeReminder,
   completeReminder,

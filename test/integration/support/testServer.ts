@@ -115,5 +115,6 @@ export async function startTestServer({ postgresUrl = DEFAULT_POSTGRES_URL, envi
     return (await api.post('/auth/verify', { email, code: mailServer.getSignInCode(email) })).data;
   }
 
-  return { baseUrl, databaseUrl, fileDirectory, signIn, runCommand, startProcess, killProcess, stop };
+  const { getSignInCode } = mailServer;
+  return { baseUrl, databaseUrl, fileDirectory, getSignInCode, signIn, runCommand, startProcess, killProcess, stop };
 }
