@@ -1,6 +1,8 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import type { AppContext } from './context.js';
+import type { StorageContext } from './context.js';
+import { deleteAccount } from './modules/account/service.js';
+import { findUserById } from './modules/auth/users.js';
 import { files } from './modules/files/tables.js';
 import { revokeAllGrants } from './modules/fixRequests/grants.js';
 import { homes } from './modules/sync/tables.js';
@@ -10,11 +12,19 @@ export interface RestoreSummary {
   missingFileCount: number;
 }
 
-/** Makes every device push again what the restored backup lacks, files included. Run it before serving. */
-export async function reconcileAfterRestore({
-  database,
-  fileStore,
-}: Pick<AppContext, 'database' | 'fileStore'>): Promise<RestoreSummary> {
+/**
+ * Makes every device push again what the restored backup lacks, files included. Run it before serving.
+ * `deletedUserIds` are the accounts that were deleted after the backup was made.
+ */
+export async function reconcileAfterRestore(
+  context: StorageContext,
+  deletedUserIds: string[] = [],
+): Promise<RestoreSummary> {
+  const { database, fileStore } = context;
+  for (const userId of deletedUserIds) {
+    const user = await findUserById(database, userId);
+    if (user) await deleteAccount(context, user);
+  }
   // The backup lacks every later cancellation and block, so it cannot tell which access is still valid.
   await revokeAllGrants(database);
   const restoredHomes = await database

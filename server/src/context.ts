@@ -19,6 +19,9 @@ export interface AppContext {
   textRecognizer: TextRecognizer;
 }
 
+/** The part of the context that operator commands build too. */
+export type StorageContext = Pick<AppContext, 'database' | 'fileStore' | 'logger'>;
+
 export async function closeContext(context: AppContext): Promise<void> {
   await context.textRecognizer.close();
   await context.database.$client.end();

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { afterAll, describe, expect, it, vi } from 'vitest';
 
+import { reconcileAfterRestore } from '../src/afterRestore.js';
 import { hashText } from '../src/hash.js';
 import { runMaintenance } from '../src/maintenance.js';
 import { deleteAccount } from '../src/modules/account/service.js';
@@ -111,6 +112,12 @@ describe('DELETE /account', () => {
       .send({ changes: [buildHome(tablet.homeId)] })
       .expect(410);
     expect(body.code).toBe('account_deleted');
+  });
+
+  it('is repeated by after-restore for the ids that the operator passes', async () => {
+    const { resident } = await createFilledAccount();
+    await reconcileAfterRestore(server.context, [resident.id]);
+    expect([await listTablesWithUser(resident), await listStoredKeys(resident.homeId)]).toEqual([[], []]);
   });
 
   it('gives the same address a new, empty home', async () => {

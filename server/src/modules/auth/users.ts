@@ -1,19 +1,27 @@
 import { randomUUID } from 'node:crypto';
 
-import { eq } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/database.js';
 import { homes } from '../sync/tables.js';
 import type { User } from './schemas.js';
 import { users } from './tables.js';
 
-export async function findUserByEmail(database: Queryable, email: string): Promise<User | undefined> {
+async function findUser(database: Queryable, condition: SQL): Promise<User | undefined> {
   const [user] = await database
     .select({ id: users.id, email: users.email, homeId: homes.id })
     .from(users)
     .innerJoin(homes, eq(homes.ownerId, users.id))
-    .where(eq(users.email, email));
+    .where(condition);
   return user;
+}
+
+export function findUserByEmail(database: Queryable, email: string): Promise<User | undefined> {
+  return findUser(database, eq(users.email, email));
+}
+
+export function findUserById(database: Queryable, id: string): Promise<User | undefined> {
+  return findUser(database, eq(users.id, id));
 }
 
 /** Also reserves the home's id, so that two devices that both create the home write the same record. */

@@ -1,14 +1,12 @@
 import { and, eq, inArray, isNull, lt, lte, not, type SQL, sql } from 'drizzle-orm';
 
-import type { AppContext } from '../../context.js';
+import type { StorageContext } from '../../context.js';
 import { type Database, type Queryable, runTransaction } from '../../db/database.js';
 import { lockHome } from '../sync/homeLock.js';
 import { records } from '../sync/tables.js';
 import { fileRemovals, files } from './tables.js';
 
 const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
-
-type FileContext = Pick<AppContext, 'database' | 'fileStore' | 'logger'>;
 
 export async function scheduleFileRemoval(database: Queryable, prefix: string, dueAt: Date): Promise<void> {
   await database.insert(fileRemovals).values({ prefix, dueAt }).onConflictDoNothing();
@@ -19,7 +17,10 @@ export async function cancelFileRemoval(database: Queryable, prefix: string): Pr
 }
 
 /** If the file store fails, the removal stays scheduled and `completeDueFileRemovals` retries it. */
-export async function completeFileRemoval({ database, fileStore, logger }: FileContext, prefix: string): Promise<void> {
+export async function completeFileRemoval(
+  { database, fileStore, logger }: StorageContext,
+  prefix: string,
+): Promise<void> {
   try {
     await fileStore.removeFiles(prefix);
     await cancelFileRemoval(database, prefix);
@@ -28,7 +29,7 @@ export async function completeFileRemoval({ database, fileStore, logger }: FileC
   }
 }
 
-export async function completeDueFileRemovals(context: FileContext): Promise<void> {
+export async function completeDueFileRemovals(context: StorageContext): Promise<void> {
   const removals = await context.database.select().from(fileRemovals).where(lte(fileRemovals.dueAt, new Date()));
   for (const { prefix } of removals) await completeFileRemoval(context, prefix);
 }
