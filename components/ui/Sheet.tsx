@@ -69,10 +69,9 @@ export function Sheet({ isOpen, onClose, onClosed, title, children }: SheetProps
       onDismiss={Platform.OS === 'ios' ? onClosed : undefined}
     >
       <GestureHandlerRootView style={[styles.fill, { pointerEvents: isOpen ? 'auto' : 'none' }]}>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
-          <Pressable role="button" aria-label={t('common.close')} onPress={onClose} className="flex-1" />
-        </Animated.View>
-        <KeyboardAvoidingView behavior="padding" style={[styles.container, { marginTop: insets.top + sizes.target }]}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
+        <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + sizes.target }]}>
+          <Pressable role="button" aria-label={t('common.close')} onPress={onClose} className="absolute inset-0" />
           <Animated.View style={[styles.panel, panelStyle]}>
             <View className="shrink rounded-t-sheet bg-background">
               <GestureDetector gesture={dragGesture}>
@@ -99,6 +98,6 @@ export function Sheet({ isOpen, onClose, onClosed, title, children }: SheetProps
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   scrim: { backgroundColor: colors.scrim },
-  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   panel: { flexShrink: 1, width: '100%', maxWidth: sizes.content },
 });

@@ -9,6 +9,9 @@ import { waitUntil } from '@/test/support/waitUntil';
 import { setUpTestEnvironment } from './support/testEnvironment';
 import { queryPostgres } from './support/testServer';
 
+// The demo's sample scanner is a React Native view, which this Node project cannot load.
+jest.mock('@/demo/services/demoScanService', () => ({}));
+
 const { getServer, addDevice } = setUpTestEnvironment();
 const managers = [];
 
