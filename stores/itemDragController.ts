@@ -31,7 +31,8 @@ export interface ItemDragController {
 interface Drag {
   item: SceneItem;
   room: SceneRoom;
-  grabOffset: Point;
+  /** Null during a twist, which the finger's position must not move. */
+  grabOffset: Point | null;
   constrainPosition: PositionConstraint | null;
 }
 
@@ -57,7 +58,7 @@ export function createItemDragController(): ItemDragController {
       grabbed = item && {
         item,
         room,
-        grabOffset: ray ? subtractPoints(item, getGrabPoint(item, room, ray)) : { x: 0, y: 0 },
+        grabOffset: ray ? subtractPoints(item, getGrabPoint(item, room, ray)) : null,
       };
     },
     start: () => {
@@ -67,7 +68,7 @@ export function createItemDragController(): ItemDragController {
       return grabbed.item;
     },
     moveTo: (ray) => {
-      if (!drag?.constrainPosition) return;
+      if (!drag?.constrainPosition || !drag.grabOffset) return;
       const { item, room, grabOffset, constrainPosition } = drag;
       store.setState({ ...item, ...constrainPosition(addPoints(getGrabPoint(item, room, ray), grabOffset)) }, true);
     },

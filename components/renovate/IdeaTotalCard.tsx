@@ -19,7 +19,7 @@ export function IdeaTotalCard({ ideas }: { ideas: readonly RenovationIdea[] }): 
     totals: getIdeaTotals(group.ideas),
   }));
   const [{ amount: firstTotal } = { amount: 0 }] = totals;
-  const hasProportions = totals.length === 1 && firstTotal > 0;
+  const hasProportions = groups.length > 1 && totals.length === 1 && firstTotal > 0;
 
   return (
     <View className="gap-3 rounded-tile bg-dark-card p-5">

@@ -22,11 +22,11 @@ import { IdeaDetails } from './IdeaDetails';
 import { PreviewControls } from './PreviewControls';
 import { RenovateScene } from './RenovateScene';
 
-const PANEL_CONTENT_HEIGHT = 316;
+const PANEL_CONTENT_HEIGHT = 326;
 const MAXIMUM_PANEL_FRACTION = 0.46;
 const CONTROLS_GAP = 10;
 /** The room's front corner may extend between the two controls above the panel. */
-const CONTROLS_INSET = 40;
+const CONTROLS_INSET = 46;
 
 interface RenovateWorkspaceProps {
   choice: RoomChoice;

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useThree } from '@react-three/fiber';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import type { MeshData } from '@/domain/scene/mesh';
 
@@ -12,6 +13,11 @@ export function SceneMesh({ data, decalLayer }: SceneMeshProps): ReactElement | 
   // three frees GPU buffers only when a geometry is disposed, so new data gets a new geometry through its key.
   const [current, setCurrent] = useState({ data, version: 0 });
   if (current.data !== data) setCurrent({ data, version: current.version + 1 });
+
+  // fiber requests no frame when an object is removed.
+  const invalidate = useThree((state) => state.invalidate);
+  useEffect(() => () => invalidate(), [data, invalidate]);
+
   if (data.indices.length === 0) return null;
 
   return (

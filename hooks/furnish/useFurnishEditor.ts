@@ -69,9 +69,9 @@ export function useFurnishEditor({ room, selectRoom }: RoomChoice): FurnishEdito
   const edit = useMutation({
     mutationFn: (input: { itemId: string; edit: ItemEdit }) => editItem(database, input.itemId, input.edit),
     onSuccess(change) {
+      if (!change) return drag.clear();
       haptics.playSelection();
-      if (change) recordChange(change);
-      else drag.clear();
+      recordChange(change);
     },
     onError(error) {
       haptics.playError();
@@ -83,7 +83,6 @@ export function useFurnishEditor({ room, selectRoom }: RoomChoice): FurnishEdito
   const remove = useAction((itemId: string) => removeItem(database, itemId), {
     onSuccess(change) {
       recordChange(change);
-      setSelectedItemId(null);
       setMessage({ type: 'removed', text: t('furnish.removed', { name: getFurnitureName(change.item.kind) }) });
     },
     onError: (error) => showFailure(error),
