@@ -9,7 +9,7 @@ export const SAMPLE_COMPANIES = {
   electrician: defineCompany(1, 'Brightwire Electrical', 'trades'),
   housing: defineCompany(2, 'Elm Housing', 'housing'),
   cleaner: defineCompany(3, 'Fresh Linen Cleaning', 'cleaning'),
-  energy: defineCompany(4, 'Hillside Energy', 'utility'),
+  insurer: defineCompany(4, 'Hillside Insurance', 'other'),
   water: defineCompany(5, 'Northfield Water', 'utility'),
   plumber: defineCompany(6, 'Riverside Plumbing', 'trades'),
   mover: defineCompany(7, 'Two Oaks Removals', 'movers'),

@@ -1,4 +1,4 @@
-import { formatSharedDimensions, getRequestTitle } from './describe';
+import { formatSharedDimensions, getDescriptionAfterTitle, getRequestTitle } from './describe';
 
 describe('getRequestTitle', () => {
   it('uses the first line of the description', () => {
@@ -18,4 +18,12 @@ describe('getRequestTitle', () => {
 
 it('formats dimensions with one or two decimals', () => {
   expect(formatSharedDimensions({ widthM: 4, lengthM: 3.21479 })).toBe('4.0 × 3.21 m');
+});
+
+it.each([
+  { description: 'Dripping tap', expected: '' },
+  { description: 'Dripping tap\nSince Monday', expected: 'Since Monday' },
+  { description: 'a'.repeat(90), expected: 'a'.repeat(90) },
+])('gives the text that the title of "$description" leaves out', ({ description, expected }) => {
+  expect(getDescriptionAfterTitle({ description, category: null })).toBe(expected);
 });

@@ -10,9 +10,20 @@ const MAX_TITLE_LENGTH = 80;
 /** A request has no title field: it is the description's first line, or else the category. */
 export function getRequestTitle(request: Pick<FixRequest, 'description' | 'category'>): string {
   const characters = [...(request.description.trim().split('\n')[0] ?? '').trim()];
-  if (characters.length > MAX_TITLE_LENGTH) return `${characters.slice(0, MAX_TITLE_LENGTH - 1).join('')}…`;
+  if (characters.length > MAX_TITLE_LENGTH)
+    return `${characters
+      .slice(0, MAX_TITLE_LENGTH - 1)
+      .join('')
+      .trimEnd()}…`;
   if (characters.length > 0) return characters.join('');
   return request.category === null ? t('fix.untitled') : t(`fix.categories.${request.category}`);
+}
+
+/** Returns what the title leaves out: the later lines, or the whole description when the title is truncated. */
+export function getDescriptionAfterTitle(request: Pick<FixRequest, 'description' | 'category'>): string {
+  const description = request.description.trim();
+  const title = getRequestTitle(request);
+  return description.startsWith(title) ? description.slice(title.length).trim() : description;
 }
 
 /** Shows centimetres where they are not zero, so that the preview states the values that are sent. */

@@ -1,4 +1,11 @@
-import { createEmptyDraft, getResumeStep, selectRecipient, selectServiceType, type DraftFields } from './draft';
+import {
+  createEmptyDraft,
+  getReachableStep,
+  getResumeStep,
+  selectRecipient,
+  selectServiceType,
+  type DraftFields,
+} from './draft';
 
 const emptyDraft = createEmptyDraft('kitchen-id', new Date('2027-01-12T12:00:00Z'));
 const completeDraft: DraftFields = {
@@ -31,4 +38,9 @@ it('clears the company when the service type changes', () => {
 it('resumes at the first incomplete step', () => {
   const drafts = [emptyDraft, { ...completeDraft, companyId: null }, completeDraft];
   expect(drafts.map(getResumeStep)).toEqual(['problem', 'provider', 'sharing']);
+});
+
+it('reaches the last step only with a category and a service type', () => {
+  const drafts = [emptyDraft, { ...completeDraft, serviceType: null }, completeDraft];
+  expect(drafts.map((draft) => getReachableStep(draft, 'sharing'))).toEqual(['problem', 'provider', 'sharing']);
 });

@@ -71,6 +71,13 @@ export function getResumeStep(draft: DraftFields): DraftStep {
   return draft.companyId === null ? 'provider' : 'sharing';
 }
 
+/** A link can name any step, but the last one needs a category and a service type. */
+export function getReachableStep(draft: DraftFields, step: DraftStep): DraftStep {
+  if (step !== 'sharing') return step;
+  if (draft.category === null) return 'problem';
+  return draft.serviceType === null ? 'provider' : step;
+}
+
 export function hasDraftContent(draft: DraftFields): boolean {
   return draft.category !== null || draft.description.trim() !== '' || draft.photoUrls.length > 0;
 }

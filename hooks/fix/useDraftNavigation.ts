@@ -3,7 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DRAFT_STEPS, getResumeStep, hasDraftContent, type DraftStep } from '@/domain/fix/draft';
+import { DRAFT_STEPS, getReachableStep, getResumeStep, hasDraftContent, type DraftStep } from '@/domain/fix/draft';
 import { useHomeDatabase } from '@/hooks/records';
 import { useAction } from '@/hooks/useAction';
 import { goBack } from '@/hooks/useFormExit';
@@ -28,7 +28,7 @@ export function useDraftNavigation(draft: FixRequest): DraftNavigation {
   const { fixRequest: repository } = useHomeDatabase().repositories;
   const params = useLocalSearchParams<{ step?: string }>();
   const [resumeStep] = useState(() => getResumeStep(draft));
-  const step = DRAFT_STEPS.find((candidate) => candidate === params.step) ?? resumeStep;
+  const step = getReachableStep(draft, DRAFT_STEPS.find((candidate) => candidate === params.step) ?? resumeStep);
   const isLeavingRef = useRef(false);
 
   const restoration = useAction(() => repository.restore(draft.id));

@@ -5,7 +5,7 @@ import { renderFixRequestHtml } from '@/domain/fix/pdf';
 import { t } from '@/i18n';
 import type { FileService } from '@/services/files';
 
-const MAX_PHOTO_PIXEL_COUNT = 1_000_000;
+const MAX_PHOTO_PIXEL_COUNT = 600_000;
 
 interface Dependencies {
   files: Pick<FileService, 'getLocalUri'>;

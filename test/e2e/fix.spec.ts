@@ -1,19 +1,15 @@
 import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 
 import { addRoom, createAccount, getButton, openTab, pressButton, startDemo } from './support/actions';
-import { chooseRecipient, createCompany, describeProblem, emitPush, openFixList } from './support/fixRequests';
+import {
+  attachPhoto,
+  chooseRecipient,
+  createCompany,
+  describeProblem,
+  emitPush,
+  openFixList,
+} from './support/fixRequests';
 import { expect, test } from './support/fixtures';
-
-const PHOTO_PATH = join(__dirname, '../../assets/icon.png');
-
-async function attachPhoto(page) {
-  await pressButton(page, 'Add photo');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, /^Photo library/);
-  await (await fileChooser).setFiles(PHOTO_PATH);
-  await expect(getButton(page, 'View photo 1 of 1')).toBeVisible();
-}
 
 async function expectStatus(page, status) {
   await expect(page.getByRole('img', { name: `Status: ${status}` })).toBeVisible();
@@ -106,6 +102,7 @@ test('the PDF holds only the ticked room, and markup in the description stays te
   await describeProblem(page, 'Study', '<script>throw 1</script>');
   await attachPhoto(page);
   await chooseRecipient(page, 'Someone I know');
+  await pressButton(page, 'Show 6 more rooms');
   await page.getByRole('checkbox', { name: 'Utility' }).click();
 
   // The preview's stand-in downloads the HTML that a phone prints.

@@ -7,7 +7,8 @@ import { AppointmentCard } from '@/components/fix/AppointmentCard';
 import { PageTitle } from '@/components/layout/PageTitle';
 import { RecordScreen } from '@/components/layout/RecordScreen';
 import { Screen } from '@/components/layout/Screen';
-import { getRequestTitle } from '@/domain/fix/describe';
+import { Text } from '@/components/ui/Text';
+import { getDescriptionAfterTitle, getRequestTitle } from '@/domain/fix/describe';
 import { getProposedDate } from '@/domain/fix/proposal';
 import { isFinished } from '@/domain/fix/status';
 import { useCompanyAccess } from '@/hooks/fix/useCompanyAccess';
@@ -24,6 +25,9 @@ import { SharedSection } from './SharedSection';
 import { StatusActions } from './StatusActions';
 import { StatusTrack } from './StatusTrack';
 
+/** "See exactly what was sent" has the whole text. */
+const MAX_DETAIL_LINE_COUNT = 5;
+
 function SentRequest({ request, companyId }: { request: FixRequest; companyId: string }): ReactElement {
   const { t } = useTranslation();
   const company = useCompanyLookup()(companyId);
@@ -34,6 +38,7 @@ function SentRequest({ request, companyId }: { request: FixRequest; companyId: s
   useMarkAsRead(replies);
 
   const { status, scheduledAt, sentPayload } = request;
+  const details = getDescriptionAfterTitle(request);
   const proposedDate = status === 'answered' ? getProposedDate(replies, new Date()) : null;
 
   return (
@@ -52,6 +57,11 @@ function SentRequest({ request, companyId }: { request: FixRequest; companyId: s
       }
     >
       <PageTitle title={getRequestTitle(request)} subtitle={`${company.name} · ${roomName}`} />
+      {details !== '' && (
+        <Text color="secondary" numberOfLines={MAX_DETAIL_LINE_COUNT}>
+          {details}
+        </Text>
+      )}
       <StatusTrack status={status} />
       {proposedDate && <AppointmentCard label={t('fix.detail.proposedDate')} instant={proposedDate} />}
       {scheduledAt && (

@@ -1,7 +1,11 @@
+import { join } from 'node:path';
+
 import { expect, type Page } from '@playwright/test';
 
-import { fillField, openTab, pressButton } from './actions';
+import { fillField, getButton, openTab, pressButton } from './actions';
 import type { DevelopmentServer } from './developmentServer';
+
+const PHOTO_PATH = join(__dirname, '../../../assets/icon.png');
 
 /** Creates a company with the operator's command. Its side of each test goes through the HTTP API. */
 export async function createCompany(server: DevelopmentServer, name: string) {
@@ -52,4 +56,12 @@ export async function chooseRecipient(page: Page, recipientName: string) {
   await page.getByRole('radio', { name: 'Tradesperson', exact: true }).click();
   await selectRadio(page, recipientName);
   await pressButton(page, 'Continue');
+}
+
+export async function attachPhoto(page: Page) {
+  await pressButton(page, 'Add photo');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, /^Photo library/);
+  await (await fileChooser).setFiles(PHOTO_PATH);
+  await expect(getButton(page, 'View photo 1 of 1')).toBeVisible();
 }
