@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { listSuggestions } from '@/domain/chat/suggestions';
 import { useChat } from '@/hooks/chat/useChat';
 import { useHomeRecords } from '@/hooks/chat/useHomeRecords';
+import { useIsCompactWindow } from '@/hooks/chat/useIsCompactWindow';
 import { useHomeClock } from '@/hooks/plan/useHomeClock';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { setPanelPosition, usePanelStore } from '@/stores/panelStore';
@@ -26,12 +27,16 @@ export function ChatScreen(): ReactElement {
   const clock = useHomeClock();
   const isOnline = useIsOnline();
   const position = usePanelStore((state) => state.position);
+  const isCompact = useIsCompactWindow();
   const [draft, setDraft] = useState('');
   const suggestions = useMemo(() => (records ? listSuggestions(records, clock.now) : []), [records, clock]);
 
   const hasConversation = chat.messages.length > 0 || chat.openQuestion !== null;
   const isConversationVisible = hasConversation && position !== 'lowered';
   const lastQuestion = isConversationVisible ? chat.messages.find(({ role }) => role === 'user')?.text : undefined;
+
+  const isNextUpVisible = !isCompact || position !== 'lowered';
+  const areChipsVisible = !(isCompact && position === 'half' && chat.messages[0]?.roomRef);
 
   function sendDraft(question: string): void {
     setDraft('');
@@ -73,17 +78,20 @@ export function ChatScreen(): ReactElement {
         <MessageList chat={chat} records={records} />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="px-page">
-          {records ? <NextUpCard reminders={records.reminders} clock={clock} /> : <Skeleton rowCount={1} />}
+          {isNextUpVisible &&
+            (records ? <NextUpCard reminders={records.reminders} clock={clock} /> : <Skeleton rowCount={1} />)}
         </ScrollView>
       )}
       <View className="gap-2 px-page pb-3 pt-2">
-        <ChipRow>
-          {suggestions
-            .filter((question) => question !== lastQuestion)
-            .map((question) => (
-              <Chip key={question} label={question} isDisabled={chat.isThinking} onPress={() => chat.ask(question)} />
-            ))}
-        </ChipRow>
+        {areChipsVisible && (
+          <ChipRow>
+            {suggestions
+              .filter((question) => question !== lastQuestion)
+              .map((question) => (
+                <Chip key={question} label={question} isDisabled={chat.isThinking} onPress={() => chat.ask(question)} />
+              ))}
+          </ChipRow>
+        )}
         <Composer
           text={draft}
           isOnline={isOnline}

@@ -23,8 +23,10 @@ export function QuestionBubble({ text }: { text: string }): ReactElement {
 
 function AssistantBubble({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View className="max-w-[88%] items-start gap-2 self-start rounded-card rounded-bl-md border border-border bg-card px-3.5 py-3">
-      {children}
+    <View className="w-[88%] min-w-[280px]">
+      <View className="max-w-full items-start gap-2 self-start rounded-card rounded-bl-md border border-border bg-card px-3.5 py-3">
+        {children}
+      </View>
     </View>
   );
 }

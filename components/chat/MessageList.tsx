@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, type LayoutChangeEvent, View } from 'react-native';
 
 import { findMissingFixtureKind } from '@/domain/chat/answerFromRecords';
 import type { HomeRecords } from '@/domain/chat/types';
@@ -12,8 +12,20 @@ import { AnswerBubble, OpenQuestionBubbles, QuestionBubble } from './MessageBubb
 export function MessageList({ chat, records }: { chat: Chat; records: HomeRecords | undefined }): ReactElement {
   const { messages, openQuestion } = chat;
   const listRef = useRef<FlatList<ChatMessage>>(null);
-  const newestId = messages[0]?.id;
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0 }), [newestId, openQuestion?.text]);
+  const heightsRef = useRef({ list: 0, newestMessage: 0 });
+  const hasOpenQuestion = openQuestion !== null;
+
+  useEffect(() => {
+    if (hasOpenQuestion) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [hasOpenQuestion]);
+
+  /** An answer that is taller than the list is shown from its first line. */
+  function showNewestMessage(part: 'list' | 'newestMessage', { nativeEvent }: LayoutChangeEvent): void {
+    heightsRef.current[part] = nativeEvent.layout.height;
+    const { list, newestMessage } = heightsRef.current;
+    const offset = hasOpenQuestion ? 0 : Math.max(0, newestMessage - list);
+    listRef.current?.scrollToOffset({ offset, animated: false });
+  }
 
   function renderMessage(message: ChatMessage, index: number): ReactElement {
     if (message.role === 'user') return <QuestionBubble text={message.text} />;
@@ -34,7 +46,11 @@ export function MessageList({ chat, records }: { chat: Chat; records: HomeRecord
       data={messages}
       extraData={records}
       keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => <View className="px-page pt-2.5">{renderMessage(item, index)}</View>}
+      renderItem={({ item, index }) => (
+        <View className="px-page pt-2.5" onLayout={(event) => index === 0 && showNewestMessage('newestMessage', event)}>
+          {renderMessage(item, index)}
+        </View>
+      )}
       ListHeaderComponent={
         openQuestion && (
           <View className="px-page">
@@ -42,6 +58,7 @@ export function MessageList({ chat, records }: { chat: Chat; records: HomeRecord
           </View>
         )
       }
+      onLayout={(event) => showNewestMessage('list', event)}
       onEndReached={chat.loadEarlier}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -41,7 +41,9 @@ export function WeekAgenda({ week, context, focusedDate, onAdd }: WeekAgendaProp
   function scrollToFocusedDay(date: string, y: number): void {
     if (date !== focusedDate || scrolledDateRef.current === date) return;
     scrolledDateRef.current = date;
-    scrollViewRef.current?.scrollTo({ y: Math.max(0, y - SCROLL_MARGIN) });
+    // The permission banner above the first section stays in view.
+    const isFirstSection = week.overdue.length === 0 && date === orderedDays[0]?.date;
+    scrollViewRef.current?.scrollTo({ y: isFirstSection ? 0 : y - SCROLL_MARGIN });
   }
 
   return (

@@ -14,6 +14,8 @@ import { useSceneStore } from '@/stores/sceneStore';
 import { showUndoToast } from '@/stores/toastStore';
 import type { ChatMessage, Room } from '@/types/records';
 
+import { useIsCompactWindow } from './useIsCompactWindow';
+
 const PAGE_SIZE = 40;
 
 /** A question that has no stored answer yet. */
@@ -42,6 +44,7 @@ export function showRoomInScene({ id, floor }: Room, fixtureId: string | null): 
 
 export function useChat({ isFocused }: { isFocused: boolean }): Chat {
   const { database, services } = useHomeSession();
+  const isCompact = useIsCompactWindow();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const { data: messages = [], isFetching } = useRecords(
     'chatMessage',
@@ -63,6 +66,7 @@ export function useChat({ isFocused }: { isFocused: boolean }): Chat {
       if (!isFocused) return;
       AccessibilityInfo.announceForAccessibility(message.text);
       if (room) showRoomInScene(room, message.fixtureRef);
+      else if (isCompact) setPanelPosition('raised');
     },
   });
 

@@ -8,11 +8,11 @@ test('chat in the demo', async ({ page, capture }) => {
   await pressButton(page, 'Where is the water main?');
   await expect(page.getByText('The water main is in')).toBeVisible();
   await capture('chat-answer');
+  await pressButton(page, 'Raise the panel');
   await pressButton(page, 'How many windows?');
   await expect(page.getByText('Your home has')).toBeVisible();
   await pressButton(page, "What's coming up?");
   await expect(page.getByText('Coming up:')).toBeVisible();
-  await pressButton(page, 'Raise the panel');
   await fillField(page, 'Ask about your home', 'Why? '.repeat(101));
   await capture('chat-raised-too-long');
 });
