@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { ApiError } from '@/services/apiClient';
 import { buildFields } from '@/test/support/recordFactories';
 import { createTestDatabase } from '@/test/support/testDatabase';
 import { createTestFileStorage } from '@/test/support/testFileStorage';
@@ -48,6 +49,13 @@ test('concurrent requests for one file share its download', async () => {
   const fileUrl = `/files/${randomUUID()}`;
   await Promise.all([files.getLocalUri(fileUrl), files.readBytes(fileUrl)]);
   expect(api.get).toHaveBeenCalledTimes(1);
+});
+
+test('a file that the server cannot deliver does not stop the caching of the others', async () => {
+  await documents.createMany([{ fields: buildFields('document') }, { fields: buildFields('document') }]);
+  api.get.mockRejectedValueOnce(new ApiError('response', { status: 500 }));
+  await files.cacheMissingFiles(new AbortController().signal);
+  expect(fileStorage.contents.size).toBe(1);
 });
 
 test('a download that ends after eraseAll stores nothing', async () => {

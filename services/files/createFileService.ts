@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
 import type { UploadBodies } from '@/adapters/uploadBodies';
-import { ApiError, isContentRefusal } from '@/services/apiClient';
+import { ApiError, isContentRefusal, isSessionError } from '@/services/apiClient';
 
 import { fetchFile, postFile } from './filesApi';
 import type { SyncedFileService } from './fileService';
@@ -113,8 +113,9 @@ export function createFileService({ api, database, adapters }: FileServiceDepend
         try {
           if (!(await fileIndex.get(fileUrl))) await downloadFileOnce(fileUrl, signal);
         } catch (error) {
-          // After a restore, the server may lack a file until the device that has it uploads it again.
-          if (!(error instanceof ApiError && error.status === 404)) throw error;
+          // A file that the server cannot deliver, as after a restore, must not block the others.
+          const isFailureOfFile = error instanceof ApiError && error.kind === 'response' && !isSessionError(error);
+          if (!isFailureOfFile) throw error;
         }
       }
     },
