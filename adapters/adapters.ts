@@ -11,6 +11,7 @@ import type { PushGateway } from './pushGateway';
 import type { RoomScanner } from './roomScanner';
 import type { SqliteAdapter } from './sqlite';
 import type { System } from './system';
+import type { TemporaryFiles } from './temporaryFiles';
 import type { TokenStore } from './tokenStore';
 import type { UploadBodies } from './uploadBodies';
 
@@ -30,6 +31,7 @@ export interface Adapters {
   roomScanner: RoomScanner;
   sqlite: SqliteAdapter;
   system: System;
+  temporaryFiles: TemporaryFiles;
   tokenStore: TokenStore;
   uploadBodies: UploadBodies;
 }

@@ -7,6 +7,7 @@ import { createDemoFixRequestService } from './services/demoFixRequestService';
 import { createDemoGeocodeService } from './services/demoGeocodeService';
 import { createDemoReceiptService } from './services/demoReceiptService';
 import { createDemoScanService } from './services/demoScanService';
+import { createDemoSchemeService } from './services/demoSchemeService';
 import { createDemoSyncService } from './services/demoSyncService';
 
 /** The demo is given no API client, so it cannot reach the server. */
@@ -23,5 +24,6 @@ export function createDemoServices(base: LocalDependencies): HomeServices {
     receipts: createDemoReceiptService(dependencies),
     companies: createDemoCompanyService(dependencies),
     fixRequests: createDemoFixRequestService(dependencies),
+    schemes: createDemoSchemeService(),
   };
 }

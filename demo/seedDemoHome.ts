@@ -1,6 +1,7 @@
 import { seedHome } from './sampleHome';
 import { seedRooms } from './seedRooms';
 import type { DemoSeedContext } from './seedContext';
+import { seedCosts } from './seedCosts';
 import { seedHomeFile } from './seedHomeFile';
 import { seedInbox } from './seedInbox';
 import { seedPlan } from './seedPlan';
@@ -13,4 +14,5 @@ export async function seedDemoHome(context: DemoSeedContext): Promise<void> {
   await seedPlan(context);
   await seedHomeFile(context);
   await seedInbox(context);
+  await seedCosts(context);
 }

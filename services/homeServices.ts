@@ -10,6 +10,7 @@ import { createGeocodeService, type GeocodeService } from './geocode';
 import { createReceiptService, type ReceiptService } from './homeFile/receiptService';
 import { createCompanyService, type CompanyService } from './inbox/companyService';
 import { createScanService, type ScanService } from './scan/scanService';
+import { createSchemeService, type SchemeService } from './schemes/schemeService';
 import { createSyncService, type SyncService } from './sync';
 
 /** Everything that differs between an account and the demo. */
@@ -22,6 +23,7 @@ export interface HomeServices {
   receipts: ReceiptService;
   companies: CompanyService;
   fixRequests: FixRequestService;
+  schemes: SchemeService;
 }
 
 export interface LocalDependencies {
@@ -42,5 +44,6 @@ export function createAccountServices(base: LocalDependencies & { api: AxiosInst
     receipts: createReceiptService(dependencies),
     companies: createCompanyService(dependencies),
     fixRequests: createFixRequestService(dependencies),
+    schemes: createSchemeService(dependencies),
   };
 }

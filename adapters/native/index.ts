@@ -14,6 +14,7 @@ import { nativePushGateway } from './pushGateway';
 import { nativeRoomScanner } from './roomScanner';
 import { nativeSqlite } from './sqlite';
 import { nativeSystem } from './system';
+import { nativeTemporaryFiles } from './temporaryFiles';
 import { nativeTokenStore } from './tokenStore';
 import { nativeUploadBodies } from './uploadBodies';
 
@@ -32,6 +33,7 @@ export const nativeAdapters: Adapters = {
   roomScanner: nativeRoomScanner,
   sqlite: nativeSqlite,
   system: nativeSystem,
+  temporaryFiles: nativeTemporaryFiles,
   tokenStore: nativeTokenStore,
   uploadBodies: nativeUploadBodies,
 };

@@ -4,16 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TabScreen } from '@/components/layout/TabScreen';
+import { SchemeCountTag } from '@/components/schemes/SchemeCountTag';
 import { RowGroup } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Tile } from '@/components/ui/Tile';
+import { useCostSummary } from '@/hooks/costs/useCostSummary';
 import { useFixSummary } from '@/hooks/fix/useFixSummary';
 import { useRecordCount } from '@/hooks/records';
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const fixSummary = useFixSummary();
+  const costSummary = useCostSummary();
   const ideaCount = useRecordCount('renovationIdea').data ?? 0;
   const itemCount = useRecordCount('furnitureItem').data ?? 0;
   return (
@@ -39,12 +42,24 @@ export function MoreScreen(): ReactElement {
           subtitle={t('home.more.items', { count: itemCount })}
           onPress={() => router.push('/furnish')}
         />
-        <Tile icon="wallet-outline" tone="info" title={t('home.more.costs')} onPress={() => router.push('/costs')} />
+        <Tile
+          icon="wallet-outline"
+          tone="info"
+          title={t('home.more.costs')}
+          subtitle={costSummary}
+          onPress={() => router.push('/costs')}
+        />
       </View>
       <Section title={t('home.more.yourHome')}>
         <RowGroup>
           <ListRow icon="time-outline" title={t('home.more.timeline')} onPress={() => router.push('/timeline')} />
-          <ListRow icon="ribbon-outline" title={t('home.more.schemes')} onPress={() => router.push('/schemes')} />
+          <ListRow
+            icon="ribbon-outline"
+            title={t('home.more.schemes')}
+            trailing={<SchemeCountTag />}
+            hasChevron
+            onPress={() => router.push('/schemes')}
+          />
           <ListRow icon="home-outline" title={t('home.details.title')} onPress={() => router.push('/home-details')} />
           <ListRow icon="settings-outline" title={t('home.more.settings')} onPress={() => router.push('/settings')} />
         </RowGroup>

@@ -14,6 +14,7 @@ import { fakeNotifications } from './notifications';
 import { fakePushGateway } from './pushGateway';
 import { createReplayScanner, unsupportedScanner } from './roomScanner';
 import { browserSystem } from './system';
+import { browserTemporaryFiles } from './temporaryFiles';
 import { browserTokenStore } from './tokenStore';
 import { browserUploadBodies } from './uploadBodies';
 
@@ -35,6 +36,7 @@ export function createBrowserAdapters(): Adapters {
     roomScanner: createReplayScanner() ?? unsupportedScanner,
     sqlite: nativeSqlite,
     system: browserSystem,
+    temporaryFiles: browserTemporaryFiles,
     tokenStore: browserTokenStore,
     uploadBodies: browserUploadBodies,
   };

@@ -110,6 +110,7 @@ const DEFAULT_FIELDS: { [Type in RecordType]: () => RecordFields<Type> } = {
   furnitureItem: () => ({ roomId: randomUUID(), kind: 'table', widthM: 1.2, depthM: 0.8, x: 1, y: 1, rotationDeg: 0 }),
   costLine: () => ({
     category: 'energy',
+    label: null,
     billedAmount: 120,
     billingPeriod: 'month',
     monthlyAmount: 120,

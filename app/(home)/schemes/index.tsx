@@ -1,0 +1,1 @@
+export { SchemesScreen as default } from '@/components/schemes/SchemesScreen';
