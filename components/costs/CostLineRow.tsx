@@ -14,7 +14,7 @@ export function CostLineRow({ line, currency }: { line: CostLine; currency: stri
   const backgroundColor = colors[COST_APPEARANCE[line.category].color];
   return (
     <ListRow
-      leading={<View className="h-2.5 w-2.5 rounded" style={{ backgroundColor }} />}
+      leading={<View className="h-2.5 w-2.5 rounded-[4px]" style={{ backgroundColor }} />}
       title={getCostTitle(line)}
       subtitle={describeCostLine(line, currency)}
       value={formatCostAmount(line.monthlyAmount, currency)}

@@ -50,7 +50,7 @@ export function CostTotalCard({ lines, currency }: { lines: readonly CostLine[];
           {shares.map(({ category, percent }) => (
             <View
               key={category}
-              className="min-w-1.5 rounded"
+              className="min-w-1.5 rounded-[4px]"
               style={{ flexGrow: percent, backgroundColor: colors[COST_APPEARANCE[category].color] }}
             />
           ))}

@@ -2,10 +2,10 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Adapters } from '@/adapters/adapters';
 import { nativeAppState } from '@/adapters/native/appState';
-import { nativeConnectivity } from '@/adapters/native/connectivity';
 import { nativeImageConverter } from '@/adapters/native/imageConverter';
 import { nativeSqlite } from '@/adapters/native/sqlite';
 
+import { browserConnectivity } from './connectivity';
 import { BrowserDatePicker } from './datePicker';
 import { browserFilePicker } from './filePicker';
 import { browserFileSharer } from './fileSharer';
@@ -23,7 +23,7 @@ function playNothing(): void {}
 export function createBrowserAdapters(): Adapters {
   return {
     appState: nativeAppState,
-    connectivity: nativeConnectivity,
+    connectivity: browserConnectivity,
     createId: randomUUID,
     DatePicker: BrowserDatePicker,
     filePicker: browserFilePicker,
