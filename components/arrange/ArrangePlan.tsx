@@ -31,8 +31,8 @@ export type ArrangeMode = 'rooms' | 'openings';
 
 /** In points. The padding leaves space to drag a room outwards, or for the wall lengths. */
 const FRAMING = {
-  rooms: { padding: { x: 44, y: 44 }, maxScale: 45 },
-  openings: { padding: { x: 62, y: 36 }, maxScale: 100 },
+  rooms: { padding: { x: 44, y: 16 }, maxScale: 45 },
+  openings: { padding: { x: 62, y: 28 }, maxScale: 100 },
 };
 const HANDLE_MARGIN = 6;
 

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ControlPanel } from '@/components/floorPlan/ControlPanel';
 import { useLayoutSize } from '@/components/floorPlan/useLayoutSize';
@@ -23,10 +23,13 @@ import { OpeningControls } from './OpeningControls';
 import { RoomControls } from './RoomControls';
 
 const MODES = ['rooms', 'openings'] as const;
+/** In points. Below this the controls scroll, to leave the plan large enough to touch. */
+const SHORT_SCREEN_HEIGHT = 700;
 const NO_INSETS = { top: 0, bottom: 0 };
 
 export function ArrangeScreen({ initialRoomId }: { initialRoomId?: string }): ReactElement {
   const { t } = useTranslation();
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const homeRooms = useRooms();
   const floors = listFloors(useHome(), homeRooms);
   const { selectedFloor, selectFloor } = useSceneStore();
@@ -96,7 +99,7 @@ export function ArrangeScreen({ initialRoomId }: { initialRoomId?: string }): Re
         )}
       </View>
       {room && (
-        <ControlPanel>
+        <ControlPanel maxHeight={isShortScreen ? '34%' : undefined}>
           <View className="items-center">
             <SegmentedControl
               label={t('arrange.modeLabel')}

@@ -29,7 +29,7 @@ export function RoomControls({ room, hasGuides, actions }: RoomControlsProps): R
   const { t } = useTranslation();
   return (
     <>
-      <View className="flex-row flex-wrap gap-2.5">
+      <View className="flex-row flex-wrap gap-2">
         <ControlGroup label={t('arrange.move')}>
           {MOVES.map(({ name, icon, direction }) => (
             <IconButton
@@ -48,7 +48,7 @@ export function RoomControls({ room, hasGuides, actions }: RoomControlsProps): R
               role="button"
               aria-label={t('arrange.turnBy', { name: room.name, angleDeg })}
               onPress={() => actions.turnRoom(room.id, angleDeg)}
-              className="min-h-target grow flex-row items-center justify-center gap-1 rounded-full px-2.5 active:bg-inset"
+              className="min-h-target min-w-target grow flex-row items-center justify-center gap-0.5 rounded-full active:bg-inset"
             >
               <Icon name="refresh" size={16} />
               <Text variant="emphasis">{`${angleDeg}°`}</Text>

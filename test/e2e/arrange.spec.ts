@@ -57,7 +57,7 @@ test('a drag causes no React render and no database write per frame', async ({ p
     // SQLite runs in a worker.
     const { postMessage } = Worker.prototype;
     Worker.prototype.postMessage = function (...message) {
-      if (/^(insert into|update) "records"/i.test(message[0]?.data?.source ?? '')) counts.writeCount += 1;
+      if (/\b(insert|update)\b[^(]*"records"/i.test(message[0]?.data?.source ?? '')) counts.writeCount += 1;
       postMessage.apply(this, message);
     };
   });
