@@ -130,5 +130,5 @@ test('in the demo a sample company replies, and the entered date reaches Plan', 
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await openTab(page, 'Plan');
-  await expect(page.getByText('Riverside Plumbing: Slow shower drain')).toHaveCount(1);
+  await expect(page.getByRole('checkbox', { name: 'Riverside Plumbing: Slow shower drain' })).toHaveCount(1);
 });
