@@ -26,7 +26,6 @@ import { useFormExit } from '@/hooks/useFormExit';
 import { useHome } from '@/hooks/useHome';
 import type { CostLine } from '@/types/records';
 
-import { COST_APPEARANCE } from './costAppearance';
 import { TypicalCostCard } from './TypicalCostCard';
 
 const DIRTY = { shouldDirty: true };
@@ -90,11 +89,7 @@ export function CostFormScreen({ line }: { line?: CostLine }): ReactElement {
     >
       <ChoiceField
         label={t('costs.form.category')}
-        options={COST_CATEGORIES.map((value) => ({
-          value,
-          label: t(`costs.categories.${value}`),
-          icon: COST_APPEARANCE[value].icon,
-        }))}
+        options={COST_CATEGORIES.map((value) => ({ value, label: t(`costs.categories.${value}`) }))}
         value={category}
         onChange={(value) => form.setValue('category', value, DIRTY)}
       />
@@ -112,7 +107,9 @@ export function CostFormScreen({ line }: { line?: CostLine }): ReactElement {
         value={billingPeriod}
         onChange={(value) => form.setValue('billingPeriod', value, DIRTY)}
       />
-      <TypicalCostCard category={category} onSelect={applyTypicalAmount} />
+      {(!initialLine || initialLine.isEstimate) && (
+        <TypicalCostCard category={category} onSelect={applyTypicalAmount} />
+      )}
       <FormTextField
         control={form.control}
         name="label"

@@ -4,14 +4,13 @@ import { View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { PendingIcon } from '@/components/ui/PendingIcon';
-import { colors } from '@/config/theme';
 import { describeCostLine, formatCostAmount, getCostTitle } from '@/domain/costs/describe';
 import type { CostLine } from '@/types/records';
 
-import { COST_APPEARANCE } from './costAppearance';
+import { COST_COLORS } from './costColors';
 
 export function CostLineRow({ line, currency }: { line: CostLine; currency: string }): ReactElement {
-  const backgroundColor = colors[COST_APPEARANCE[line.category].color];
+  const backgroundColor = COST_COLORS[line.category];
   return (
     <ListRow
       leading={<View className="h-2.5 w-2.5 rounded-[4px]" style={{ backgroundColor }} />}

@@ -4,13 +4,12 @@ import { View } from 'react-native';
 
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { colors } from '@/config/theme';
 import { formatCostAmount } from '@/domain/costs/describe';
 import { getMonthlyTotal, getYearlyTotal, groupByCategory } from '@/domain/costs/totals';
 import { formatMoney } from '@/domain/money';
 import type { CostLine } from '@/types/records';
 
-import { COST_APPEARANCE } from './costAppearance';
+import { COST_COLORS } from './costColors';
 
 export function CostTotalCard({ lines, currency }: { lines: readonly CostLine[]; currency: string }): ReactElement {
   const { t } = useTranslation();
@@ -51,7 +50,7 @@ export function CostTotalCard({ lines, currency }: { lines: readonly CostLine[];
             <View
               key={category}
               className="min-w-1.5 rounded-[4px]"
-              style={{ flexGrow: percent, backgroundColor: colors[COST_APPEARANCE[category].color] }}
+              style={{ flexGrow: percent, backgroundColor: COST_COLORS[category] }}
             />
           ))}
         </View>

@@ -104,6 +104,12 @@ it('gives titles that differ only in letter case their own paths', async () => {
   expect(new Set(home.listPaths().map((path) => path.toLowerCase())).size).toBe(6);
 });
 
+it('marks entries as readable Unix files, whose names unzip does not convert', async () => {
+  const home = await createHome();
+  await home.exportArchive();
+  expect(home.runUnzip('-Z', 'records.json').toString()).toMatch(/^-rw-r--r-- .* unx /);
+});
+
 it('keeps a title with path separators inside its directory', async () => {
   const home = await createHome();
   await home.addDocument('../../Gas 1/2');

@@ -1,6 +1,8 @@
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
 const CHUNK_SIZE_BYTES = 512 * 1024;
+/** With the default origin, MS-DOS, unzip garbles the non-ASCII names of ZIP64 entries. */
+const UNIX_FILE_ATTRIBUTES = { os: 3, attrs: 0o100644 * 2 ** 16 };
 
 export interface ZipWriter {
   addText(path: string, text: string): Promise<void>;
@@ -25,7 +27,7 @@ export function createZipWriter(writeChunk: (bytes: Uint8Array) => void, signal:
   });
 
   async function addEntry(entry: ZipDeflate | ZipPassThrough, bytes: Uint8Array): Promise<void> {
-    zip.add(entry);
+    zip.add(Object.assign(entry, UNIX_FILE_ATTRIBUTES));
     let offset = 0;
     do {
       await yieldToEventLoop();

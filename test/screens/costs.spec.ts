@@ -16,6 +16,7 @@ import { expect, LONG_NAME, test } from './capture';
 test('costs, schemes and settings of the sample home', async ({ page, capture }) => {
   await startDemo(page);
   await openTab(page, 'More');
+  await expect(getButton(page, /^Schemes/)).toContainText(/\d match/);
   await capture('more-with-costs');
   await openFromMore(page, 'Costs');
   await capture('costs');
@@ -114,5 +115,6 @@ test('settings of an account', async ({ page, context, server, capture }) => {
   await expect(page.getByText('did not confirm the deletion')).toBeVisible();
   await capture('delete-failed');
   await context.setOffline(true);
+  await expect(page.getByText('Deleting your data needs a connection')).toBeVisible();
   await capture('delete-offline');
 });
