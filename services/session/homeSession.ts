@@ -34,7 +34,7 @@ export async function closeHomeSession({ database, services }: HomeSession): Pro
 export async function eraseHomeSession(adapters: Adapters, { database, services }: HomeSession): Promise<void> {
   await services.sync.stop();
   await services.files.eraseAll();
-  await adapters.fileSharer.removeSharedCopy();
+  adapters.temporaryFiles.deleteAll();
   await database.close();
   await adapters.sqlite.deleteDatabase(database.name);
 }

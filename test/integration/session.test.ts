@@ -27,7 +27,7 @@ function createAdapters() {
     connectivity: { isConnected: () => true, subscribe: () => () => {} },
     appState: { subscribe: () => () => {} },
     notifications: { cancelAll: jest.fn() },
-    fileSharer: { removeSharedCopy: jest.fn() },
+    temporaryFiles: { deleteAll: jest.fn() },
     tokenStore: {
       read: async () => token,
       write: async (value) => void (token = value),
