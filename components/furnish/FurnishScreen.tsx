@@ -22,7 +22,7 @@ import { FurnishScene } from './FurnishScene';
 import { RoomChips } from './RoomChips';
 
 const PANEL_CONTENT_HEIGHT = 216;
-const MAXIMUM_PANEL_FRACTION = 0.42;
+const MAXIMUM_PANEL_FRACTION = 0.37;
 const MOVE_STEP_M = 0.1;
 
 function FurnishWorkspace({

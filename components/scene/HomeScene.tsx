@@ -18,8 +18,8 @@ import { SceneLabels } from './SceneLabels';
 import { DECAL_LAYERS, SceneMesh } from './SceneMesh';
 import { SceneView, type SceneContent } from './SceneView';
 
-/** In points. Measurements sit outside the walls, and a focused room is shown with its surroundings. */
-const MARGINS = { rooms: 12, none: 18, measurements: 14, focusedRoom: 26 };
+/** In points. The free space around the framed rooms. A focused room overflows with its wall tops and slab. */
+const MARGINS = { rooms: 12, none: 18, measurements: 14, focusedRoom: -12 };
 
 export interface HomeSceneProps extends SceneContent {
   labels: 'rooms' | 'measurements' | 'none';

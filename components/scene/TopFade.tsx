@@ -4,8 +4,8 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { colors } from '@/config/theme';
 
-const FADE_HEIGHT = 36;
-const OVERHANG = 14;
+const FADE_HEIGHT = 26;
+const OVERHANG = 16;
 
 /** Fades a zoomed model out under the header, so that the header's text stays readable. */
 export function TopFade({ height }: { height: number }): ReactElement {
@@ -22,7 +22,7 @@ export function TopFade({ height }: { height: number }): ReactElement {
             <Stop
               offset={Math.max(0, 1 - FADE_HEIGHT / totalHeight)}
               stopColor={colors['backdrop-top']}
-              stopOpacity={0.96}
+              stopOpacity={1}
             />
             <Stop offset={1} stopColor={colors['backdrop-top']} stopOpacity={0} />
           </LinearGradient>

@@ -5,7 +5,7 @@ import {
   isFootprintFree,
   WALL_FACE_M,
 } from '@/domain/furniture/freeSpace';
-import { isItemInsideRoom, type Footprint } from '@/domain/furniture/placement';
+import { doFootprintsOverlap, isItemInsideRoom, type Footprint } from '@/domain/furniture/placement';
 import { createCenteredSpan, getSpanCenter, getSpanLength, type Span, type Wall } from '@/domain/geometry';
 import { WORKTOP_HEIGHT_M } from '@/domain/scene/models/kitchen';
 import { divideRange } from '@/domain/scene/parts';
@@ -33,8 +33,9 @@ function findLongestRun(wall: Wall, room: SceneRoom, zones: readonly Footprint[]
   let longest = { startM: 0, endM: 0 };
   let runStartM: number | null = null;
   for (const [startM, endM] of divideRange([WALL_FACE_M, wall.lengthM - WALL_FACE_M], CELL_WIDTH_M)) {
+    const unit = createWallFootprint(wall, { startM, endM }, UNIT_DEPTH_M);
     const isFree =
-      isFootprintFree(createWallFootprint(wall, { startM, endM }, UNIT_DEPTH_M), room, zones) &&
+      !zones.some((zone) => doFootprintsOverlap(unit, zone)) &&
       isItemInsideRoom(createWallFootprint(wall, { startM, endM }, UNIT_DEPTH_M + STANDING_SPACE_M), room);
     runStartM = isFree ? (runStartM ?? startM) : null;
     if (runStartM !== null && endM - runStartM > getSpanLength(longest)) longest = { startM: runStartM, endM };
