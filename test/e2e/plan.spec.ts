@@ -68,6 +68,27 @@ test('moving a later occurrence leaves the following ones', async ({ page }) => 
   await expect(page.getByText('Wednesday 27 January')).toBeVisible();
 });
 
+test('a new interval changes the later dates', async ({ page }) => {
+  await openDemoPlan(page);
+  await page.getByRole('button', { name: 'Recycling bin 07:00' }).click();
+  await pressButton(page, 'Edit');
+  await pressButton(page, 'More: Interval');
+  await pressButton(page, 'More: Interval');
+  await pressButton(page, 'Save reminder');
+  await expect(page.getByText('Wednesday 24 February')).toBeVisible();
+});
+
+test('Undo restores a deleted reminder', async ({ page }) => {
+  await openDemoPlan(page);
+  await page.getByRole('button', { name: 'Recycling bin 07:00' }).click();
+  await pressButton(page, 'More actions');
+  await page.getByRole('button', { name: 'Delete reminder and its repeats' }).click();
+  await expect(getCheckbox(page, 'Boiler service')).toBeVisible();
+  await expect(getCheckbox(page, 'Recycling bin')).toBeHidden();
+  await pressButton(page, 'Undo');
+  await expect(getCheckbox(page, 'Recycling bin')).toBeVisible();
+});
+
 test('skipping ahead clears the overdue reminders', async ({ page }) => {
   await openDemoPlan(page);
   await pressButton(page, 'Skip ahead past everything overdue');
