@@ -118,7 +118,7 @@ describe('import', () => {
   });
 
   it('reads a byte order mark, a lower-case header, fewer columns and empty rows', async () => {
-    await importFile('short.csv', '\uFEFFlon,lat,number,street\n\n,,,\n1,50,1,"Short, Road"\n');
+    await importFile('short.csv', '\uFEFFlon,lat,number,street\n\n  \n,,,\n1,50,1,"Short, Road"\n');
     expect((await search('1 short road'))[0].label).toBe('1 Short, Road');
   });
 

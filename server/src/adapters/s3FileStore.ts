@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { Readable } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import {
   DeleteObjectCommand,
@@ -17,6 +18,8 @@ import type { FileStoreSettings } from '../config.js';
 import type { FileStore } from './fileStore.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const MAX_PUT_ATTEMPTS = 3;
+const RETRY_DELAY_MS = 200;
 const SOCKET_TIMEOUT_MS = 60_000;
 /** A download holds its socket for as long as the phone takes to read it. */
 const MAX_SOCKETS = 500;
@@ -49,11 +52,18 @@ export function createS3FileStore(client: S3Client, bucket: string): FileStore {
   return {
     async putFile(key, sourcePath) {
       const { size } = await stat(sourcePath);
-      const content = createReadStream(sourcePath);
-      try {
-        await client.send(new PutObjectCommand({ Bucket: bucket, Key: key, Body: content, ContentLength: size }));
-      } finally {
-        content.destroy();
+      // The SDK retries every other request, but it cannot rewind a stream.
+      for (let attempt = 1; ; attempt++) {
+        const content = createReadStream(sourcePath);
+        try {
+          await client.send(new PutObjectCommand({ Bucket: bucket, Key: key, Body: content, ContentLength: size }));
+          return;
+        } catch (error) {
+          if (attempt === MAX_PUT_ATTEMPTS) throw error;
+        } finally {
+          content.destroy();
+        }
+        await sleep(attempt * RETRY_DELAY_MS);
       }
     },
     async openFile(key) {

@@ -69,6 +69,11 @@ export async function startSeaweedFs() {
   async function stop() {
     weed.kill('SIGKILL');
     await closed;
+    // SeaweedFS names its Unix sockets after their ports and removes them only in its slow, graceful shutdown.
+    const socketNames = PORT_OPTIONS.map(
+      (option, index) => `${option.replace('.port', '').replace('.', '-')}-${ports[index]}`,
+    );
+    await Promise.all(socketNames.map((name) => rm(`/tmp/seaweedfs-${name}.sock`, { force: true })));
     await rm(directory, { recursive: true, force: true });
   }
 

@@ -69,6 +69,7 @@ const LINE_OPTIONS = {
   max_record_size: MAX_LINE_LENGTH,
   skip_records_with_empty_values: true,
   skip_empty_lines: true,
+  trim: true,
 } satisfies Options;
 
 async function* readCsvRows(text: Readable): AsyncGenerator<object> {
