@@ -46,18 +46,22 @@ export function DocumentDetail({ document }: { document: HomeDocument }): ReactE
       title={t(kind === 'other' ? 'homeFile.document.title' : `homeFile.kinds.${kind}`)}
       headerAction={<RecordMenu title={title} onEdit={openEditor} onDelete={() => deleteWithUndo(id)} />}
       footer={
-        <>
+        <View className="flex-row gap-2">
+          <View className="flex-1">
+            <Button
+              variant={isImage(document) ? 'primary' : 'secondary'}
+              icon="share-outline"
+              label={t('media.share')}
+              isLoading={sharing.isSharing}
+              onPress={sharing.share}
+            />
+          </View>
           {!isImage(document) && (
-            <Button label={t('homeFile.document.openAction')} isLoading={sharing.isOpening} onPress={sharing.open} />
+            <View className="flex-1">
+              <Button label={t('homeFile.document.openAction')} isLoading={sharing.isOpening} onPress={sharing.open} />
+            </View>
           )}
-          <Button
-            variant={isImage(document) ? 'primary' : 'secondary'}
-            icon="share-outline"
-            label={t('media.share')}
-            isLoading={sharing.isSharing}
-            onPress={sharing.share}
-          />
-        </>
+        </View>
       }
     >
       <DocumentPreview document={document} onOpenPdf={sharing.open} />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { PendingIcon } from '@/components/ui/PendingIcon';
@@ -11,6 +12,9 @@ import { useFileTransfer } from '@/hooks/sync';
 import type { HomeDocument } from '@/types/records';
 
 import { DocumentThumbnail } from './DocumentThumbnail';
+
+/** In points at the default text size. A narrower row shows the amount under the title. */
+const MIN_WIDTH_FOR_AMOUNT_COLUMN = 340;
 
 interface DocumentRowProps {
   document: HomeDocument;
@@ -28,13 +32,17 @@ export function DocumentRow({ document, roomName }: DocumentRowProps): ReactElem
     transfer.state === 'stored'
       ? date && formatCalendarDate(date)
       : t(`homeFile.upload.${transfer.state}`, { percent });
+  const { width, fontScale } = useWindowDimensions();
+  const hasAmountColumn = width / fontScale >= MIN_WIDTH_FOR_AMOUNT_COLUMN;
+  const amountText = amount === null ? undefined : formatMoney(amount, currency);
+  const details = [!hasAmountColumn && amountText, roomName ?? t(`homeFile.kinds.${kind}`), status];
 
   return (
     <ListRow
       title={title}
-      subtitle={[roomName ?? t(`homeFile.kinds.${kind}`), status].filter(Boolean).join(' · ')}
+      subtitle={details.filter(Boolean).join(' · ')}
       leading={<DocumentThumbnail file={document} />}
-      value={amount === null ? undefined : formatMoney(amount, currency)}
+      value={hasAmountColumn ? amountText : undefined}
       trailing={<PendingIcon recordId={id} />}
       hasChevron={false}
       onPress={() => router.push(`/documents/${id}`)}

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
@@ -55,7 +56,6 @@ export function useFileImport(options: FileImportOptions): FileImport {
   const currentPathname = usePathname();
   const params = useLocalSearchParams<Record<string, string>>();
   const pathname = options.recoveryPathname ?? currentPathname;
-  const [isImporting, setIsImporting] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isCameraRefused, setIsCameraRefused] = useState(false);
 
@@ -65,11 +65,16 @@ export function useFileImport(options: FileImportOptions): FileImport {
     onImportedRef.current = options.onImported;
   });
 
-  async function importFiles(pickedFiles: PickedFile[], source: ImportSource): Promise<void> {
+  async function importFiles({
+    pickedFiles,
+    source,
+  }: {
+    pickedFiles: PickedFile[];
+    source: ImportSource;
+  }): Promise<void> {
     const kind = source === 'file' ? 'document' : 'photo';
     const attachedFiles: AttachedFile[] = [];
     const messages: string[] = [];
-    setIsImporting(true);
     // One at a time, because each decoded photo takes up to 200 MB.
     for (const pickedFile of pickedFiles) {
       try {
@@ -78,11 +83,12 @@ export function useFileImport(options: FileImportOptions): FileImport {
         messages.push(describeImportError(error, pickedFile.name));
       }
     }
-    setIsImporting(false);
     setErrorMessage(messages.join('\n') || undefined);
     if (messages.length > 0) adapters.haptics.playError();
     if (attachedFiles.length > 0) onImportedRef.current(attachedFiles);
   }
+
+  const { mutate: startImport, isPending: isImporting } = useMutation({ mutationFn: importFiles });
 
   async function openPicker(source: ImportSource): Promise<PickedFile[]> {
     if (source === 'camera') return adapters.filePicker.takePhoto();
@@ -97,14 +103,15 @@ export function useFileImport(options: FileImportOptions): FileImport {
       return;
     }
     const origin = { pathname, params, draft: options.recovery?.getDraft() };
-    await importFiles(await runRecoverablePicker(database.keyValues, origin, () => openPicker(source)), source);
+    const pickedFiles = await runRecoverablePicker(database.keyValues, origin, () => openPicker(source));
+    if (pickedFiles.length > 0) startImport({ pickedFiles, source });
   }
 
   const restoreRecoveredPick = useEffectEvent(() => {
     const recoveredPick = takeRecoveredPick(pathname);
     if (!recoveredPick) return;
     options.recovery?.restoreDraft(recoveredPick.draft);
-    void importFiles(recoveredPick.photos, 'library');
+    startImport({ pickedFiles: recoveredPick.photos, source: 'library' });
   });
   useEffect(() => restoreRecoveredPick(), []);
 

@@ -168,6 +168,20 @@ test('Undo restores a deleted document', async ({ page }) => {
   await expect(getRow(page, 'Sofa receipt')).toBeVisible();
 });
 
+test('a damaged room photo does not hold back the others of its pick', async ({ page }) => {
+  await startDemo(page);
+  await openTab(page, 'File');
+  await page.getByRole('radio', { name: 'Hall' }).click();
+  await pressButton(page, 'Add photo');
+  await pickFile(page, 'Photo library', [
+    { name: 'Broken.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') },
+    { name: 'Hall.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(sampleFiles.kitchenPhoto, 'base64') },
+  ]);
+
+  await expect(page.getByText('“Broken.jpg” is damaged')).toBeVisible();
+  await expect(getButton(page, 'View photo 1 of 1')).toBeVisible();
+});
+
 test('the Timeline filters by room and type', async ({ page }) => {
   await startDemo(page);
   await openTimeline(page);

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type FileChooser, type Page } from '@playwright/test';
 
 import { getButton, openTab, pressButton } from './actions';
 
@@ -28,9 +28,9 @@ export async function openAddForm(page: Page, actionLabel: 'Add document' | 'Add
   await expect(page.getByRole('heading', { name: actionLabel })).toBeVisible();
 }
 
-export async function pickFile(page: Page, buttonName: string, file: string | ReturnType<typeof createPdfFile>) {
+export async function pickFile(page: Page, buttonName: string, file: Parameters<FileChooser['setFiles']>[0]) {
   const chooserPromise = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
+  await page.getByRole('button', { name: buttonName }).last().click();
   await (await chooserPromise).setFiles(file);
 }
 
