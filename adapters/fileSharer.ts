@@ -11,6 +11,4 @@ export interface FileSharer {
   openFile(file: OutgoingFile): Promise<void>;
   /** Prints an HTML document to an A4 PDF and shares it. */
   shareHtmlAsPdf(html: string, fileName: string): Promise<void>;
-  /** Deletes the copy of the last shared or opened file. */
-  removeSharedCopy(): void;
 }

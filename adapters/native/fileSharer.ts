@@ -13,19 +13,10 @@ const A4_PAGE_POINTS = { width: 595, height: 842 };
 const IOS_MARGINS_POINTS = { top: 36, right: 36, bottom: 36, left: 36 };
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
-function getCopyDirectory(): Directory {
-  return new Directory(Paths.cache, 'outgoing');
-}
-
-function removeSharedCopy(): void {
-  const directory = getCopyDirectory();
-  if (directory.exists) directory.delete();
-}
-
 /** The receiving app may read the copy after the share sheet has closed, so it stays until the next one replaces it. */
 async function createNamedCopy({ source, fileName }: OutgoingFile): Promise<File> {
-  removeSharedCopy();
-  const directory = getCopyDirectory();
+  const directory = new Directory(Paths.cache, 'outgoing');
+  if (directory.exists) directory.delete();
   directory.create();
 
   const copy = new File(directory, sanitizeFileName(fileName));
@@ -45,7 +36,6 @@ async function shareFile(file: OutgoingFile): Promise<void> {
 
 export const nativeFileSharer: FileSharer = {
   shareFile,
-  removeSharedCopy,
 
   async openFile(file) {
     // On iOS the share sheet lists the apps that can open the file.

@@ -1,13 +1,10 @@
 import type { FileSharer, OutgoingFile } from '@/adapters/fileSharer';
 import { removeExtension, sanitizeFileName } from '@/domain/fileNames';
 
-let sharedCopyUrl = '';
-
 async function downloadFile({ source, fileName, mimeType }: OutgoingFile): Promise<void> {
   const content = 'uri' in source ? await (await fetch(source.uri)).blob() : new Uint8Array(source.bytes);
   const link = document.createElement('a');
-  sharedCopyUrl = URL.createObjectURL(new Blob([content], { type: mimeType }));
-  link.href = sharedCopyUrl;
+  link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
   link.download = sanitizeFileName(fileName);
   link.click();
 }
@@ -16,7 +13,6 @@ async function downloadFile({ source, fileName, mimeType }: OutgoingFile): Promi
 export const browserFileSharer: FileSharer = {
   shareFile: downloadFile,
   openFile: downloadFile,
-  removeSharedCopy: () => URL.revokeObjectURL(sharedCopyUrl),
 
   shareHtmlAsPdf(html, fileName) {
     const bytes = new TextEncoder().encode(html);
