@@ -2,6 +2,8 @@ import type { AxiosInstance } from 'axios';
 
 import type { components } from '@/types/api';
 
+import { fetchList } from './fetchList';
+
 export type Address = components['schemas']['GeocodeResult'];
 
 export interface GeocodeService {
@@ -11,9 +13,7 @@ export interface GeocodeService {
 
 export function createGeocodeService({ api }: { api: AxiosInstance }): GeocodeService {
   return {
-    async searchAddresses(query, countryCode, signal) {
-      const response = await api.get<Address[]>('/geocode', { params: { q: query, country: countryCode }, signal });
-      return response.data;
-    },
+    searchAddresses: (query, countryCode, signal) =>
+      fetchList<Address>(api, '/geocode', { params: { q: query, country: countryCode }, signal }),
   };
 }

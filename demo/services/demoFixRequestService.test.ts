@@ -1,6 +1,7 @@
 import { SAMPLE_COMPANIES } from '@/demo/sampleCompanies';
 import { buildFixPayload } from '@/domain/fix/payload';
 import { recordRequestHistory } from '@/services/fix/history';
+import { writeCachedCompanies } from '@/services/inbox/companyCache';
 import { buildFields } from '@/test/support/recordFactories';
 import { createTestDatabase } from '@/test/support/testDatabase';
 
@@ -67,4 +68,27 @@ it('does not bring back an appointment that the resident deleted', async () => {
 
   await recordRequestHistory(database, await getRequest());
   expect(await repositories.reminder.count()).toBe(0);
+});
+
+it('removes the open appointment when the request is closed', async () => {
+  const { repositories, service, id } = await sendRequest();
+  await service.changeStatus(id, { status: 'scheduled', scheduledAt });
+  await service.changeStatus(id, { status: 'closed' });
+  expect(await repositories.reminder.list()).toEqual([]);
+});
+
+it('keeps a completed appointment when the request is closed', async () => {
+  const { repositories, service, id } = await sendRequest();
+  await service.changeStatus(id, { status: 'scheduled', scheduledAt });
+  const [appointment] = await repositories.reminder.list();
+  await repositories.reminder.update(appointment!.id, { status: 'done' });
+  await service.changeStatus(id, { status: 'closed' });
+  expect(await repositories.reminder.list()).toMatchObject([{ status: 'done' }]);
+});
+
+it("keeps the appointment's title within the server's limit of 200 characters", async () => {
+  const { database, repositories, service, id } = await sendRequest();
+  await writeCachedCompanies(database, [{ ...SAMPLE_COMPANIES.plumber, name: 'a'.repeat(200) }]);
+  await service.changeStatus(id, { status: 'scheduled', scheduledAt });
+  expect(await repositories.reminder.list()).toMatchObject([{ title: `${'a'.repeat(199)}…` }]);
 });

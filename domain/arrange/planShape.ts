@@ -50,7 +50,7 @@ export function getOpeningSegment(room: RoomShape, opening: Omit<Opening, 'id'>)
   };
 }
 
-export function mapSegment<Value extends Segment>(segment: Value, mapPoint: (point: Point) => Point): Value {
+function mapSegment<Value extends Segment>(segment: Value, mapPoint: (point: Point) => Point): Value {
   return { ...segment, start: mapPoint(segment.start), end: mapPoint(segment.end) };
 }
 

@@ -1,4 +1,5 @@
 import { formatCalendarDate } from '@/domain/dates';
+import { formatMetres } from '@/domain/numbers';
 import { toLocalDateTime } from '@/domain/timeZones';
 import { t } from '@/i18n';
 import type { FixRequest, Room } from '@/types/records';
@@ -24,11 +25,6 @@ export function getDescriptionAfterTitle(request: Pick<FixRequest, 'description'
   const description = request.description.trim();
   const title = getRequestTitle(request);
   return description.startsWith(title) ? description.slice(title.length).trim() : description;
-}
-
-/** Shows centimetres where they are not zero, so that the preview states the values that are sent. */
-function formatMetres(lengthM: number): string {
-  return (Math.round(lengthM * 100) / 100).toFixed(2).replace(/0$/, '');
 }
 
 export function formatSharedDimensions(room: Pick<Room, 'widthM' | 'lengthM'>): string {

@@ -1,3 +1,4 @@
+import { roundToDecimals } from '@/domain/numbers';
 import type { FixRequest, Room, RoomPhoto } from '@/types/records';
 
 export type FixPayload = NonNullable<FixRequest['sentPayload']>;
@@ -15,10 +16,6 @@ export interface PayloadSources {
   roomPhotos: readonly Pick<RoomPhoto, 'roomId' | 'fileUrl'>[];
   address: string;
   email: string;
-}
-
-function roundToCentimetres(lengthM: number): number {
-  return Math.round(lengthM * 100) / 100;
 }
 
 /**
@@ -39,8 +36,8 @@ export function buildFixPayload(choices: SharingChoices, sources: PayloadSources
       .map((room) => ({
         id: room.id,
         name: room.name,
-        widthM: roundToCentimetres(room.widthM),
-        lengthM: roundToCentimetres(room.lengthM),
+        widthM: roundToDecimals(room.widthM, 2),
+        lengthM: roundToDecimals(room.lengthM, 2),
         photoUrls: sources.roomPhotos.filter((photo) => photo.roomId === room.id).map((photo) => photo.fileUrl),
       })),
     ...(choices.isAddressShared && sources.address !== '' ? { address: sources.address } : {}),

@@ -20,7 +20,7 @@ import { countOpenings } from './measurements';
 type OpeningKind = Opening['kind'];
 type RoomWithOpenings = PlacedRoom & { openings: Opening[] };
 
-export const DEFAULT_OPENING_SIZES = {
+const DEFAULT_OPENING_SIZES = {
   window: { widthM: 1.1, heightM: 1.2, sillHeightM: 0.9 },
   door: { widthM: 0.85, heightM: 2.05, sillHeightM: 0 },
 } as const;

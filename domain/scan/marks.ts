@@ -67,7 +67,7 @@ const MIN_CORNER_DISTANCE_M = 0.2;
 const MIN_CEILING_HEIGHT_M = 1.5;
 const MIN_OPENING_SIZE_M = 0.2;
 
-export function projectVector({ x, z }: Vector3): Point {
+function projectVector({ x, z }: Vector3): Point {
   return { x, y: z };
 }
 

@@ -138,7 +138,7 @@ export function traceOutline(walls: readonly Segment[]): Polygon {
 }
 
 /** The rectangle around the points whose x axis has the given rotation. */
-export function getAlignedRectangle(points: readonly Point[], rotationDeg: number): BoundingRectangle {
+function getAlignedRectangle(points: readonly Point[], rotationDeg: number): BoundingRectangle {
   const { minX, minY, maxX, maxY } = getBounds(points.map((point) => rotatePoint(point, -rotationDeg)));
   return { ...rotatePoint({ x: minX, y: minY }, rotationDeg), rotationDeg, widthM: maxX - minX, lengthM: maxY - minY };
 }

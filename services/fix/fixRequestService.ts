@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios';
 
 import type { HomeDatabase } from '@/db/homeDatabase';
 import type { FixPayload } from '@/domain/fix/payload';
-import { ApiError } from '@/services/apiClient';
+import { ApiError, createInvalidResponseError } from '@/services/apiClient';
 import type { SyncService } from '@/services/sync';
 import type { FixRequest } from '@/types/records';
 
@@ -34,7 +34,9 @@ interface Dependencies {
 export function createFixRequestService({ api, database, sync }: Dependencies): FixRequestService {
   async function postAction(id: string, action: string, body: object): Promise<void> {
     try {
-      const { data: request } = await api.post<FixRequest>(`/fix-requests/${id}/${action}`, body);
+      const path = `/fix-requests/${id}/${action}`;
+      const { data: request } = await api.post<FixRequest | null>(path, body);
+      if (request?.id !== id) throw createInvalidResponseError(path);
       await database.transaction(async (stores) => {
         await stores.repositories.fixRequest.adopt(request);
         await recordRequestHistory(stores, request);

@@ -1,6 +1,8 @@
 import type { HomeStores } from '@/db/homeDatabase';
+import { shortenText } from '@/domain/chat/shortenText';
 import { getRequestTitle } from '@/domain/fix/describe';
 import { createDerivedId } from '@/domain/ids';
+import { MAX_TITLE_LENGTH } from '@/domain/textSchemas';
 import { t } from '@/i18n';
 import { readCachedCompanies } from '@/services/inbox/companyCache';
 import { setDerivedReminder } from '@/services/reminders/derivedReminder';
@@ -27,11 +29,18 @@ async function createEvent(
   return true;
 }
 
+function getAppointmentKey({ id }: FixRequest): string {
+  return `fix:${id}`;
+}
+
 async function createAppointment(stores: HomeStores, request: FixRequest, dueAt: string): Promise<void> {
   const company = (await readCachedCompanies(stores))?.find(({ id }) => id === request.companyId);
-  const title = getRequestTitle(request);
-  await setDerivedReminder(stores, `fix:${request.id}`, {
-    title: company ? t('fix.schedule.reminderTitle', { company: company.name, title }) : title,
+  const requestTitle = getRequestTitle(request);
+  const title = company
+    ? t('fix.schedule.reminderTitle', { company: company.name, title: requestTitle })
+    : requestTitle;
+  await setDerivedReminder(stores, getAppointmentKey(request), {
+    title: shortenText(title, MAX_TITLE_LENGTH),
     type: 'appointment',
     dueAt,
     roomId: request.roomId,
@@ -52,4 +61,6 @@ export async function recordRequestHistory(stores: HomeStores, request: FixReque
   if (isNewMilestone && status === 'scheduled' && scheduledAt !== null) {
     await createAppointment(stores, request, scheduledAt);
   }
+  // An appointment that is still open would notify, or become overdue, after the work is finished.
+  if (status === 'closed') await setDerivedReminder(stores, getAppointmentKey(request), null);
 }

@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios';
 
 import type { HomeDatabase } from '@/db/homeDatabase';
 import type { Company } from '@/domain/inbox/companies';
+import { fetchList } from '@/services/fetchList';
 
 import { writeSenderPermission } from './senderPermissions';
 
@@ -19,7 +20,7 @@ export function createCompanyService({
   database: HomeDatabase;
 }): CompanyService {
   return {
-    fetchCompanies: async () => (await api.get<Company[]>('/companies')).data,
+    fetchCompanies: () => fetchList<Company>(api, '/companies'),
     setSenderAllowed: (companyId, isAllowed) =>
       database.transaction((stores) => writeSenderPermission(stores, companyId, isAllowed)),
   };

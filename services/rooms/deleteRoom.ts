@@ -1,12 +1,13 @@
 import type { HomeDatabase, HomeStores } from '@/db/homeDatabase';
+import { shortenText } from '@/domain/chat/shortenText';
+import { createDerivedId } from '@/domain/ids';
+import { MAX_TITLE_LENGTH } from '@/domain/textSchemas';
 import { t } from '@/i18n';
 import { removeAppliances } from '@/services/homeFile/appliances';
 import { removeDocuments } from '@/services/homeFile/documents';
 import type { Room } from '@/types/records';
 
 export type RoomContentsChoice = 'move' | 'delete';
-
-const MAX_NAME_LENGTH_IN_TITLE = 150;
 
 function getIds(records: readonly { id: string }[]): string[] {
   return records.map(({ id }) => id);
@@ -15,9 +16,10 @@ function getIds(records: readonly { id: string }[]): string[] {
 /** A room photo needs a room, so under "Whole home" it becomes a document. */
 async function convertPhotosToDocuments({ homeId, repositories }: HomeStores, room: Room): Promise<void> {
   const home = await repositories.home.get(homeId);
-  const title = t('rooms.delete.photoTitle', { name: room.name.slice(0, MAX_NAME_LENGTH_IN_TITLE) });
-  for (const { fileUrl, updatedAt } of await repositories.roomPhoto.list({ roomId: room.id })) {
-    await repositories.document.create({
+  const title = shortenText(t('rooms.delete.photoTitle', { name: room.name }), MAX_TITLE_LENGTH);
+  for (const { id, fileUrl, updatedAt } of await repositories.roomPhoto.list({ roomId: room.id })) {
+    // The id comes from the photo, so two devices that both delete the room create one document.
+    await repositories.document.upsert(createDerivedId(homeId, `document:roomPhoto:${id}`), {
       roomId: null,
       applianceId: null,
       title,
@@ -49,6 +51,8 @@ export function deleteRoom(database: HomeDatabase, roomId: string, contentsChoic
       await removeDocuments(stores, getIds(await repositories.document.list({ roomId })));
       await removeAppliances(stores, getIds(await repositories.appliance.list({ roomId })));
     }
+    const ideaIds = getIds(await repositories.renovationIdea.list({ roomId }));
+    await repositories.event.removeMany(getIds(await repositories.event.list({ where: { refId: ideaIds } })));
     for (const repository of [repositories.roomPhoto, repositories.furnitureItem, repositories.renovationIdea]) {
       await repository.removeMany(getIds(await repository.list({ roomId })));
     }

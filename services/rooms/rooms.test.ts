@@ -42,6 +42,31 @@ describe('deleting a room', () => {
     expect(await repository.list()).toEqual([]);
   });
 
+  test('deletes the timeline events of its ideas, and no others', async () => {
+    const { database, room, record } = await createRoomWith('renovationIdea');
+    const { event } = database.repositories;
+    await event.create(buildFields('event', { type: 'renovation', roomId: room.id, refId: record.id }));
+    await event.create(buildFields('event', { type: 'scan', roomId: room.id, refId: room.id }));
+    await deleteRoom(database, room.id, 'move');
+    expect(await event.list()).toMatchObject([{ type: 'scan' }]);
+  });
+
+  test('creates one document for a photo that is moved twice, as by two devices', async () => {
+    const { database, room, repository, record } = await createRoomWith('roomPhoto');
+    await deleteRoom(database, room.id, 'move');
+    await database.repositories.room.restore(room.id);
+    await repository.restore(record.id);
+    await deleteRoom(database, room.id, 'move');
+    expect(await database.repositories.document.count()).toBe(1);
+  });
+
+  test("shortens a moved photo's title without splitting a surrogate pair", async () => {
+    const { database, room } = await createRoomWith('roomPhoto');
+    await database.repositories.room.update(room.id, { name: `a${'🛁'.repeat(99)}` });
+    await deleteRoom(database, room.id, 'move');
+    expect(await database.repositories.document.list()).toMatchObject([{ title: `Photo of a${'🛁'.repeat(94)}…` }]);
+  });
+
   test('keeps a moved photo as a document', async () => {
     const fileUrl = `/files/${randomUUID()}`;
     const { database, room } = await createRoomWith('roomPhoto', { fileUrl });

@@ -1,6 +1,7 @@
 import type { HomeDatabase, Repositories } from '@/db/homeDatabase';
 import { RecordNotFoundError } from '@/db/repository';
 import { getPlacement } from '@/domain/arrange/roomMoves';
+import { shortenText } from '@/domain/chat/shortenText';
 import { fitItemInRoom, keepItemInRoom } from '@/domain/furniture/placement';
 import type { RoomInput } from '@/domain/rooms/roomForm';
 import type { ScannedRoom } from '@/domain/scan/capture';
@@ -53,7 +54,7 @@ async function addScanEvent(
   { id, name }: Room,
   action: 'scanned' | 'rescanned',
 ): Promise<void> {
-  const title = t(`scan.events.${action}`, { name }).slice(0, MAX_TITLE_LENGTH);
+  const title = shortenText(t(`scan.events.${action}`, { name }), MAX_TITLE_LENGTH);
   await repositories.event.create({ type: 'scan', title, roomId: id, refId: id, at: new Date().toISOString() });
 }
 

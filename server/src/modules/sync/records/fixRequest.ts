@@ -15,8 +15,8 @@ import { MAX_ROOMS_PER_HOME } from './room.js';
 const MAX_PHOTOS_PER_REQUEST = 50;
 const MAX_PHOTOS_PER_ROOM = 500;
 
-export const fixCategorySchema = z.enum(['plumbing', 'electrical', 'heating', 'roof', 'other']);
-export const serviceTypeSchema = z.enum(['trades', 'cleaning', 'movers']);
+const fixCategorySchema = z.enum(['plumbing', 'electrical', 'heating', 'roof', 'other']);
+const serviceTypeSchema = z.enum(['trades', 'cleaning', 'movers']);
 
 /** Everything that the resident chose to share. */
 export const fixPayloadSchema = z.object({
