@@ -1,14 +1,16 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { BLOCKED_ANDROID_PERMISSIONS, withLimitedStoragePermission, withoutPushEntitlement } from './permissions';
 import { colors } from './theme';
 
 const APPLICATION_ID = 'app.lintel.home';
 const cameraPermission = 'Lintel uses the camera to measure your rooms and to photograph receipts and repairs.';
 const photosPermission = 'Lintel adds the photos that you choose to your Home File or to a fix request.';
+const savePhotoPermission = 'Lintel saves a photo to your library when you choose Save Image.';
 
 /** The Expo configuration of both entry points. `assetDirectory` is relative to the Expo project. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
-  return {
+  const config: ExpoConfig = {
     name: 'Lintel',
     slug: 'lintel',
     scheme: 'lintel',
@@ -18,7 +20,13 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     userInterfaceStyle: 'light',
     backgroundColor: colors.background,
     icon: `${assetDirectory}/icon.png`,
-    ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+      // The share sheet's Save Image action writes to the photo library as this app.
+      infoPlist: { NSPhotoLibraryAddUsageDescription: savePhotoPermission },
+    },
     android: {
       package: APPLICATION_ID,
       adaptiveIcon: {
@@ -29,12 +37,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       // A cloud backup would copy the resident's records to a third party.
       allowBackup: false,
       permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-      blockedPermissions: [
-        'android.permission.READ_EXTERNAL_STORAGE',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
-        'android.permission.RECORD_AUDIO',
-        'android.permission.SYSTEM_ALERT_WINDOW',
-      ],
+      blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
     },
     plugins: [
       'expo-router',
@@ -54,4 +57,6 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       ['expo-notifications', { icon: `${assetDirectory}/notification-icon.png`, color: colors.primary }],
     ],
   };
+  // Mods run in reverse order of registration, so these run after those of `plugins`.
+  return withoutPushEntitlement(withLimitedStoragePermission(config));
 }
