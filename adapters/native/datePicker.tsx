@@ -16,28 +16,34 @@ function convertToDate({ mode, value }: Pick<DatePickerProps, 'mode' | 'value'>)
   return parseISO(mode === 'date' ? `${value}T12:00` : `2020-01-15T${value}`);
 }
 
-/** A dialog on Android; on iOS the picker expands under the field. */
+/** A dialog on Android. On iOS the picker is in a sheet, because it needs about 320 points and a field may be narrower. */
 export function NativeDatePicker({
   mode,
   value,
   onChange,
   label,
   valueLabel,
+  PickerSheet,
   children,
 }: DatePickerProps): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(false);
-  const date = convertToDate({ mode, value });
-  const handleValueChange = (_event: unknown, pickedDate: Date): void => onChange(format(pickedDate, PATTERNS[mode]));
+  const [isOpen, setIsOpen] = useState(false);
+  const [pendingDate, setPendingDate] = useState(() => new Date());
+  const submitDate = (date: Date): void => onChange(format(date, PATTERNS[mode]));
 
   function openPicker(): void {
-    Keyboard.dismiss();
+    const initialDate = convertToDate({ mode, value });
     if (Platform.OS === 'android') {
-      DateTimePickerAndroid.open({ mode, value: date, onValueChange: handleValueChange });
-      return;
+      Keyboard.dismiss();
+      DateTimePickerAndroid.open({ mode, value: initialDate, onValueChange: (_event, date) => submitDate(date) });
+    } else {
+      setPendingDate(initialDate);
+      setIsOpen(true);
     }
-    // The iOS picker reports changes only, so the value that it first shows could not be picked otherwise.
-    if (!isExpanded && !value) handleValueChange(null, date);
-    setIsExpanded(!isExpanded);
+  }
+
+  function confirmPendingDate(): void {
+    submitDate(pendingDate);
+    setIsOpen(false);
   }
 
   return (
@@ -51,16 +57,16 @@ export function NativeDatePicker({
       >
         {children}
       </Pressable>
-      {isExpanded && value !== null && (
+      <PickerSheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)} onConfirm={confirmPendingDate}>
         <DateTimePicker
           mode={mode}
-          value={date}
+          value={pendingDate}
           display={mode === 'date' ? 'inline' : 'spinner'}
           themeVariant="light"
           accentColor={colors.primary}
-          onValueChange={handleValueChange}
+          onValueChange={(_event, date) => setPendingDate(date)}
         />
-      )}
+      </PickerSheet>
     </>
   );
 }

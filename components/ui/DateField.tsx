@@ -2,13 +2,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { PickerSheetProps } from '@/adapters/datePicker';
 import { formatCalendarDate } from '@/domain/dates';
 import { useAdapters } from '@/hooks/useAdapters';
 
+import { Button } from './Button';
 import { Field, getFieldBoxClassName, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { Sheet } from './Sheet';
 import { Text } from './Text';
+
+function PickerSheet({ onConfirm, children, ...sheet }: PickerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet {...sheet}>
+      <View className="items-center">{children}</View>
+      <Button label={t('common.done')} onPress={onConfirm} />
+    </Sheet>
+  );
+}
 
 interface DateFieldProps extends FieldProps {
   /** The value is `YYYY-MM-DD` in date mode and `HH:mm` in time mode. */
@@ -27,7 +40,14 @@ export function DateField({ mode = 'date', value, onChange, onClear, ...field }:
   return (
     <Field {...field}>
       <View>
-        <DatePicker mode={mode} label={field.label} value={value} valueLabel={valueLabel} onChange={onChange}>
+        <DatePicker
+          mode={mode}
+          label={field.label}
+          value={value}
+          valueLabel={valueLabel}
+          onChange={onChange}
+          PickerSheet={PickerSheet}
+        >
           <View className={getFieldBoxClassName({ hasError: Boolean(field.error) })}>
             <Icon name={mode === 'date' ? 'calendar-outline' : 'time-outline'} size={18} color="muted" />
             <Text color={valueLabel ? 'ink' : 'muted'} className={`flex-1 py-2 ${isClearable ? 'pr-7' : ''}`}>
