@@ -1,12 +1,13 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Coaching } from '@/adapters/roomScanner';
 import { Icon } from '@/components/ui/Icon';
 import { pointerStyles } from '@/components/ui/styles';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { useVoiceOverAnnouncement } from '@/components/ui/useVoiceOverAnnouncement';
 import { shadows } from '@/config/theme';
 
 function Reticle({ hasSurface }: { hasSurface: boolean }): ReactElement {
@@ -34,11 +35,7 @@ export function ViewfinderOverlay({ isSample, coaching, caption, reticle }: View
   const { t } = useTranslation();
   const advice = coaching === 'none' ? null : t(`scan.coaching.${coaching}`);
   const message = advice ?? caption;
-
-  // VoiceOver ignores aria-live.
-  useEffect(() => {
-    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useVoiceOverAnnouncement(message);
 
   return (
     <View style={[StyleSheet.absoluteFill, pointerStyles.none]}>

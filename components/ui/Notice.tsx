@@ -6,6 +6,7 @@ import { colors } from '@/config/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -18,6 +19,7 @@ interface NoticeProps {
 export function Notice({ message, icon, tone = 'muted', action }: NoticeProps): ReactElement {
   const { foreground, background } = TONES[tone];
   const isFailure = tone === 'danger';
+  useVoiceOverAnnouncement(isFailure ? message : null);
   return (
     <View
       role={isFailure ? 'alert' : 'status'}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { Field, getFieldBoxClassName, type FieldProps } from './Field';
 import { Icon } from './Icon';
@@ -25,10 +25,7 @@ export function SelectField<Value>({ options, value, onChange, ...field }: Selec
       <Pressable
         role="button"
         aria-label={`${field.label}: ${valueLabel}`}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
+        onPress={() => setIsOpen(true)}
         className={`py-2 active:bg-inset ${getFieldBoxClassName({ hasError: Boolean(field.error) })}`}
       >
         <Text color={selectedOption ? 'ink' : 'muted'} numberOfLines={2} className="flex-1">

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -51,6 +51,11 @@ export function Sheet({ isOpen, onClose, onClosed, title, children }: SheetProps
     return () => clearTimeout(timer);
   }, [isOpen, isVisible, isMotionReduced, progress]);
 
+  // The keyboard of a field under the sheet would otherwise cover it or return after it.
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .onUpdate((event) => progress.set(1 - Math.max(0, event.translationY) / windowHeight))
@@ -68,7 +73,10 @@ export function Sheet({ isOpen, onClose, onClosed, title, children }: SheetProps
       onRequestClose={onClose}
       onDismiss={Platform.OS === 'ios' ? onClosed : undefined}
     >
-      <GestureHandlerRootView style={[styles.fill, { pointerEvents: isOpen ? 'auto' : 'none' }]}>
+      <GestureHandlerRootView
+        style={[styles.fill, { pointerEvents: isOpen ? 'auto' : 'none' }]}
+        onAccessibilityEscape={onClose}
+      >
         <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
         <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + sizes.target }]}>
           <Pressable role="button" aria-label={t('common.close')} onPress={onClose} className="absolute inset-0" />

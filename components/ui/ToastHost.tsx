@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { shadows } from '@/config/theme';
@@ -13,6 +14,7 @@ const BRIEF_DURATION_MS = 3500;
 const EXTENDED_DURATION_MS = 8000;
 /** Clears both the tab bar and a form's fixed button. */
 const BOTTOM_OFFSET = 86;
+const CONTAINER_STYLE = { width: '100%', maxWidth: 480 } as const;
 
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
@@ -29,33 +31,35 @@ export function ToastHost(): ReactElement | null {
   const { message, action, isError } = toast;
   return (
     <View
-      className="absolute inset-x-0 items-center px-page"
-      style={[pointerStyles.boxNone, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      className="absolute inset-0 items-center justify-end px-page"
+      style={[pointerStyles.boxNone, { paddingBottom: insets.bottom + BOTTOM_OFFSET }]}
     >
-      <View
-        role={isError ? 'alert' : 'status'}
-        className={`min-h-field w-full max-w-[480px] flex-row items-center gap-2.5 rounded-card pl-4 pr-2 ${isError ? 'bg-danger' : 'bg-ink'}`}
-        style={shadows.floating}
-      >
-        <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} size={18} color={isError ? 'on-dark' : 'mint'} />
-        <Text variant="control" color="on-dark" numberOfLines={4} className="flex-1 py-2.5">
-          {message}
-        </Text>
-        {action && (
-          <Pressable
-            role="button"
-            onPress={() => {
-              hideToast();
-              action.onPress();
-            }}
-            className="min-h-target justify-center px-3 active:opacity-60"
-          >
-            <Text variant="row" color={isError ? 'on-dark' : 'highlight'}>
-              {action.label}
-            </Text>
-          </Pressable>
-        )}
-      </View>
+      <KeyboardStickyView offset={{ opened: insets.bottom }} style={CONTAINER_STYLE}>
+        <View
+          role={isError ? 'alert' : 'status'}
+          className={`min-h-field flex-row items-center gap-2.5 rounded-card pl-4 pr-2 ${isError ? 'bg-danger' : 'bg-ink'}`}
+          style={shadows.floating}
+        >
+          <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} size={18} color={isError ? 'on-dark' : 'mint'} />
+          <Text variant="control" color="on-dark" numberOfLines={4} className="flex-1 py-2.5">
+            {message}
+          </Text>
+          {action && (
+            <Pressable
+              role="button"
+              onPress={() => {
+                hideToast();
+                action.onPress();
+              }}
+              className="min-h-target justify-center px-3 active:opacity-60"
+            >
+              <Text variant="row" color={isError ? 'on-dark' : 'highlight'}>
+                {action.label}
+              </Text>
+            </Pressable>
+          )}
+        </View>
+      </KeyboardStickyView>
     </View>
   );
 }
