@@ -100,30 +100,29 @@ export function SceneView(props: SceneViewProps): ReactElement {
     if (isChanged && width > 0 && height > 0) setViewport({ width, height });
   }
 
-  const picture = (
+  const touchTarget = (
     <View
       style={StyleSheet.absoluteFill}
       collapsable={false}
       accessible
       role="img"
       aria-label={props.accessibilityLabel}
-    >
-      {/* The canvas's own responder would claim every touch. */}
-      <View style={styles.canvas}>
-        {isFocused && viewport && rooms.length > 0 && (
-          <Canvas frameloop="demand" flat camera={CAMERA_OPTIONS}>
-            <SceneModel camera={camera} structure={structure} contents={contents} />
-            {props.children}
-          </Canvas>
-        )}
-      </View>
-    </View>
+    />
   );
 
   return (
     <View style={styles.container} onLayout={(event) => updateViewport(event.nativeEvent.layout)}>
       <SceneErrorBoundary insets={insets}>
-        {gesture ? <GestureDetector gesture={gesture}>{picture}</GestureDetector> : picture}
+        {/* Outside the GestureDetector, so that a change of `gesture` keeps the GL context. It takes no touches. */}
+        <View style={styles.canvas}>
+          {isFocused && viewport && rooms.length > 0 && (
+            <Canvas frameloop="demand" flat camera={CAMERA_OPTIONS}>
+              <SceneModel camera={camera} structure={structure} contents={contents} />
+              {props.children}
+            </Canvas>
+          )}
+        </View>
+        {gesture ? <GestureDetector gesture={gesture}>{touchTarget}</GestureDetector> : touchTarget}
         {gesture && top > 0 && <TopFade height={top} />}
         {props.overlay}
       </SceneErrorBoundary>
@@ -133,5 +132,5 @@ export function SceneView(props: SceneViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  canvas: { flex: 1, pointerEvents: 'none' },
+  canvas: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });
