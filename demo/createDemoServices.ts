@@ -1,6 +1,6 @@
 import type { HomeServices, LocalDependencies } from '@/services/homeServices';
 
-import { createDemoChatService } from './services/chatService';
+import { createDemoChatService } from './services/demoChatService';
 import { createDemoCompanyService } from './services/demoCompanyService';
 import { createDemoFileService } from './services/demoFileService';
 import { createDemoFixRequestService } from './services/demoFixRequestService';

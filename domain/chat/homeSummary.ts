@@ -4,7 +4,7 @@ import { toLocalDateTime } from '@/domain/timeZones';
 import type { components } from '@/types/api';
 
 import { countDistinctOpenings } from './countOpenings';
-import { shortenText } from './shortenText';
+import { shortenText } from '@/domain/shortenText';
 import type { HomeRecords } from './types';
 
 export type HomeSummary = components['schemas']['HomeSummary'];
@@ -54,15 +54,13 @@ export function buildHomeSummary(
     fixtures: fixtures
       .slice(0, MAX_LIST_LENGTH)
       .map(({ kind, roomId, note }) => ({ kind, roomId, note: shortenText(note, MAX_NOTE_LENGTH) })),
-    appliances: appliances
-      .slice(0, MAX_LIST_LENGTH)
-      .map(({ name, brand, roomId, purchaseDate, warrantyEnd }) => ({
-        name,
-        brand,
-        roomId,
-        purchaseDate,
-        warrantyEnd,
-      })),
+    appliances: appliances.slice(0, MAX_LIST_LENGTH).map(({ name, brand, roomId, purchaseDate, warrantyEnd }) => ({
+      name,
+      brand,
+      roomId,
+      purchaseDate,
+      warrantyEnd,
+    })),
     upcomingReminders: upcoming.map(({ reminder: { title, type, roomId }, dueAt }) => ({
       title,
       type,

@@ -5,7 +5,7 @@ import { t } from '@/i18n';
 import type { Fixture, Opening, Room } from '@/types/records';
 
 import { countDistinctOpenings, sumOpenings } from './countOpenings';
-import { shortenText } from './shortenText';
+import { shortenText } from '@/domain/shortenText';
 import type { ChatAnswer, NamedFixtureKind, Scope } from './types';
 
 /** Longer lists are left out, so that an answer fits the panel. */

@@ -19,7 +19,7 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-export function countDaysBetween(startDate: string, endDate: string): number {
+function countDaysBetween(startDate: string, endDate: string): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 

@@ -3,7 +3,7 @@ import type { Reminder } from '@/types/records';
 import { listUpcomingOccurrences, type Occurrence } from './occurrences';
 
 /** iOS keeps at most 64 pending notifications and does not say which ones it drops. */
-export const MAX_SCHEDULED_NOTIFICATIONS = 60;
+const MAX_SCHEDULED_NOTIFICATIONS = 60;
 const MS_PER_MINUTE = 60_000;
 
 export interface NotificationEntry {

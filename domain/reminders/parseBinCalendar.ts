@@ -7,7 +7,7 @@ import { type CalendarEvent, type CalendarTime, readEvents } from './icalendar/r
 export { BinCalendarError };
 
 export const MAX_CALENDAR_BYTES = 2 * 1024 * 1024;
-export const MAX_CALENDAR_OCCURRENCES = 2000;
+const MAX_CALENDAR_OCCURRENCES = 2000;
 const MAX_EXPANSION_STEPS = 100_000;
 /** No two time zones differ by more than this many calendar days. */
 const TIME_ZONE_MARGIN_DAYS = 2;

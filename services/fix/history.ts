@@ -1,5 +1,5 @@
 import type { HomeStores } from '@/db/homeDatabase';
-import { shortenText } from '@/domain/chat/shortenText';
+import { shortenText } from '@/domain/shortenText';
 import { getRequestTitle } from '@/domain/fix/describe';
 import { createDerivedId } from '@/domain/ids';
 import { MAX_TITLE_LENGTH } from '@/domain/textSchemas';

@@ -20,7 +20,11 @@ export interface ClosedOccurrence {
 }
 
 /** Returns the stored instance with that index, and creates it when there is none. */
-async function ensureInstance(stores: HomeStores, reminder: Reminder, occurrenceIndex: number): Promise<Reminder> {
+export async function ensureInstance(
+  stores: HomeStores,
+  reminder: Reminder,
+  occurrenceIndex: number,
+): Promise<Reminder> {
   const id = getInstanceId(reminder, occurrenceIndex);
   const existing = await stores.repositories.reminder.get(id, { includeDeleted: true });
   if (existing && existing.deletedAt === null) return existing;

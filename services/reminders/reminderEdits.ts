@@ -4,7 +4,8 @@ import { isRepeating } from '@/domain/reminders/recurrence';
 import { toInstant, toLocalDateTime } from '@/domain/timeZones';
 import type { Reminder } from '@/types/records';
 
-import { getHomeTimeZone, getReminder, listOpenInSeries } from './queries';
+import { ensureInstance } from './occurrenceActions';
+import { getHomeTimeZone, getReminder, listOpenInSeries, listSeries } from './queries';
 
 export function createReminder(stores: HomeStores, input: ReminderInput): Promise<Reminder> {
   return stores.repositories.reminder.create(createFirstInstanceFields(input, stores.createId()));
@@ -12,6 +13,14 @@ export function createReminder(stores: HomeStores, input: ReminderInput): Promis
 
 function replaceTime(instant: string, time: string, timeZone: string): string {
   return toInstant({ date: toLocalDateTime(instant, timeZone).date, time }, timeZone);
+}
+
+/** Without this, reopening the last instance would repeat the series beside the one that replaced it. */
+async function endSeries(stores: HomeStores, seriesId: string): Promise<void> {
+  const [lastInstance] = (await listSeries(stores, seriesId)).sort(
+    (first, second) => second.occurrenceIndex - first.occurrenceIndex,
+  );
+  if (lastInstance) await stores.repositories.reminder.update(lastInstance.id, { repeat: 'none' });
 }
 
 /**
@@ -36,12 +45,14 @@ export function updateReminder(database: HomeDatabase, id: string, changes: Part
 
     if (date !== previous.date || repeat !== reminder.repeat || repeatInterval !== reminder.repeatInterval) {
       await repository.removeMany(otherInstances.map((instance) => instance.id));
-      await repository.update(id, {
+      const firstInstance = await repository.update(id, {
         ...changes,
         seriesId: stores.createId(),
         seriesStartAt: dueAt,
         occurrenceIndex: 0,
       });
+      if (isRepeating(reminder)) await endSeries(stores, reminder.seriesId);
+      if (firstInstance.status !== 'open' && isRepeating(firstInstance)) await ensureInstance(stores, firstInstance, 1);
       return;
     }
 
@@ -68,8 +79,12 @@ export function deleteReminder(database: HomeDatabase, id: string): Promise<stri
   });
 }
 
+/** Keeps `isDerived`, so that a later import can still change or restore an imported collection. */
 export function restoreReminders(database: HomeDatabase, ids: string[]): Promise<void> {
   return database.transaction(async ({ repositories }) => {
-    for (const id of ids) await repositories.reminder.restore(id);
+    for (const id of ids) {
+      const reminder = await repositories.reminder.get(id, { includeDeleted: true });
+      if (reminder?.deletedAt) await repositories.reminder.create(reminder, { id, isDerived: reminder.isDerived });
+    }
   });
 }

@@ -102,6 +102,23 @@ describe('edits', () => {
     expect(await describeReminders(database)).toEqual(['01-15 07:00 done', '01-19 07:00 done', '01-26 07:00 open']);
   });
 
+  test('an instance that is reopened after a new date does not continue the former series', async () => {
+    const first = await createWeeklyReminder(database);
+    const { next } = await complete(first);
+    await updateReminder(database, next.id, { dueAt: '2027-01-19T07:00:00.000Z' });
+    await reopenReminders(database, [first.id]);
+    expect(await database.repositories.reminder.list()).toMatchObject([
+      { id: first.id, status: 'open', repeat: 'none' },
+      { id: next.id, status: 'open', repeat: 'weekly' },
+    ]);
+  });
+
+  test('a completed one-off reminder that is made to repeat gets its next instance', async () => {
+    const { reminder } = await complete(await createWeeklyReminder(database, { repeat: 'none' }));
+    await updateReminder(database, reminder.id, { repeat: 'weekly' });
+    expect(await describeReminders(database)).toEqual(['01-15 07:00 done', '01-22 07:00 open']);
+  });
+
   test('a new time keeps a monthly reminder on the 31st', async () => {
     const first = await createWeeklyReminder(database, { dueAt: '2027-01-31T07:00:00.000Z', repeat: 'monthly' });
     const { next } = await complete(first);
@@ -131,6 +148,14 @@ describe('bin import', () => {
     const bins = [{ name: 'Paper', dates: days.map((day) => `2027-${day}`) }];
     return importBins(database, { bins, time: '07:00', leadMinutes: 720 }, NOW);
   };
+
+  test('a collection that Undo restored is still replaced by a later import', async () => {
+    await importDays('01-15', '01-22', '01-29');
+    const [{ seriesId }] = await database.repositories.reminder.list();
+    await restoreReminders(database, await deleteImportedBin(database, seriesId));
+    await importDays('01-15', '01-23', '01-29');
+    expect(await describeReminders(database)).toEqual(['01-15 07:00 open', '01-23 07:00 open', '01-29 07:00 open']);
+  });
 
   test('importing again makes no duplicates and reopens nothing', async () => {
     await importDays('01-15', '01-29');

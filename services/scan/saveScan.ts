@@ -1,7 +1,7 @@
 import type { HomeDatabase, Repositories } from '@/db/homeDatabase';
 import { RecordNotFoundError } from '@/db/repository';
 import { getPlacement } from '@/domain/arrange/roomMoves';
-import { shortenText } from '@/domain/chat/shortenText';
+import { shortenText } from '@/domain/shortenText';
 import { fitItemInRoom, keepItemInRoom } from '@/domain/furniture/placement';
 import type { RoomInput } from '@/domain/rooms/roomForm';
 import type { ScannedRoom } from '@/domain/scan/capture';

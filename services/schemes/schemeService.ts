@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
 import type { Scheme } from '@/domain/schemes/matching';
-import { createInvalidResponseError } from '@/services/apiClient';
+import { fetchList } from '@/services/fetchList';
 
 export interface SchemeService {
   /** Returns the schemes of all countries, so the request says nothing about the home. */
@@ -9,12 +9,5 @@ export interface SchemeService {
 }
 
 export function createSchemeService({ api }: { api: AxiosInstance }): SchemeService {
-  return {
-    async fetchSchemes() {
-      const { data } = await api.get<Scheme[]>('/schemes');
-      // A captive portal's page must not replace the cached list.
-      if (!Array.isArray(data)) throw createInvalidResponseError('/schemes');
-      return data;
-    },
-  };
+  return { fetchSchemes: () => fetchList<Scheme>(api, '/schemes') };
 }
