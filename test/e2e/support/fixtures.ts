@@ -16,6 +16,7 @@ async function prepareContext(context: BrowserContext, server: DevelopmentServer
 
 export const test = base.extend<{ secondPage: Page }, { server: DevelopmentServer }>({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies of a fixture from this pattern
     async ({}, provide) => {
       const server = await startDevelopmentServer();
       await provide(server);
