@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard, Pressable, View } from 'react-native';
+import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { ImageViewer } from '@/components/media/ImageViewer';
 import { SOURCE_ICONS, SourceSheet } from '@/components/media/SourceSheet';
@@ -86,17 +86,12 @@ export function AttachmentField({ value, error, recovery, onChange }: Attachment
   const fileImport = useFileImport({ maxCount: 1, recovery, onImported: ([file]) => file && onChange(file) });
   const attachSample = useAction(async () => storeSampleReceipt?.(), { onSuccess: (file) => file && onChange(file) });
 
-  function startReplacing(): void {
-    Keyboard.dismiss();
-    setIsReplacing(true);
-  }
-
   return (
     <Field label={t('homeFile.documentForm.file')} error={fileImport.errorMessage ?? error}>
       {fileImport.isImporting && <PreparingCard />}
       {!fileImport.isImporting &&
         (value ? (
-          <AttachedFileRow file={value} onReplace={startReplacing} />
+          <AttachedFileRow file={value} onReplace={() => setIsReplacing(true)} />
         ) : (
           <SourceTiles onPick={fileImport.pick} />
         ))}

@@ -50,6 +50,7 @@ export function ImageViewer({ fileUrls, initialIndex = 0, title, onClose, onRemo
     >
       <StatusBar style="light" />
       <GestureHandlerRootView
+        onAccessibilityEscape={onClose}
         style={[styles.root, { paddingTop: insets.top + EDGE_PADDING, paddingBottom: insets.bottom + EDGE_PADDING }]}
       >
         <View className="flex-row items-center gap-3 px-page pb-3">

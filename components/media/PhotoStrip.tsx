@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard, Pressable, ScrollView } from 'react-native';
+import { ActivityIndicator, Pressable, ScrollView } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -41,10 +41,7 @@ export function PhotoStrip({ title, fileUrls, addition, onRemove }: PhotoStripPr
             aria-label={t('media.addPhoto')}
             aria-busy={isImporting}
             disabled={isImporting}
-            onPress={() => {
-              Keyboard.dismiss();
-              setIsChoosingSource(true);
-            }}
+            onPress={() => setIsChoosingSource(true)}
             className="h-24 w-24 items-center justify-center gap-1 rounded-card border border-dashed border-primary-outline bg-card active:bg-inset"
           >
             {isImporting ? (

@@ -75,7 +75,7 @@ export function ListRow({ onPress, hasChevron, control, ...content }: ListRowPro
           {isChevronVisible && <Icon name="chevron-forward" size={18} color="muted" />}
         </Pressable>
       ) : (
-        <View className={`flex-1 ${ROW_CLASS_NAME}`}>
+        <View accessible className={`flex-1 ${ROW_CLASS_NAME}`}>
           <RowContent {...content} />
         </View>
       )}
