@@ -37,7 +37,7 @@ function SizeStepper({ item, side, onEdit, onTypeSize }: SizeStepperProps): Reac
   const name = t(side === 'widthM' ? 'furnish.width' : 'furnish.depth');
   const size = formatLength(item[side]);
   return (
-    <View className="grow flex-row items-center rounded-card border border-border bg-card">
+    <View className="grow flex-row items-center justify-between rounded-card border border-border bg-card">
       <IconButton
         variant="plain"
         icon="remove"
@@ -49,7 +49,7 @@ function SizeStepper({ item, side, onEdit, onTypeSize }: SizeStepperProps): Reac
         role="button"
         aria-label={t('furnish.typeSize', { name, size })}
         onPress={onTypeSize}
-        className="min-h-row min-w-target grow items-center justify-center active:opacity-60"
+        className="min-h-row min-w-target items-center justify-center active:opacity-60"
       >
         <Text variant="tab" color="muted">
           {name}
