@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { constants, getPriority, setPriority } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { RecognitionError, type RecognitionDocument, type RecognizedText } from '../textRecognizer.js';
@@ -19,12 +20,18 @@ export interface WorkerProcess {
   terminate(): Promise<void>;
 }
 
+/** Other requests get the CPU first. A larger value is a lower priority, and only root may decrease the value. */
+function lowerPriority(pid: number): void {
+  setPriority(pid, Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+}
+
 /** A process, not a thread: a decoder that crashes, hangs or exhausts its memory cannot affect the server. */
 export function startWorkerProcess(): WorkerProcess {
   const child = fork(ENTRY_PATH, {
     execArgv: [...process.execArgv, `--max-old-space-size=${MAX_HEAP_MEGABYTES}`],
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
+  if (child.pid !== undefined) lowerPriority(child.pid);
   const lifetime = new AbortController();
   child.on('error', (error) => lifetime.abort(error));
   child.on('exit', (code, signal) => {
