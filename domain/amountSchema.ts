@@ -4,7 +4,7 @@ import { t } from '@/i18n';
 
 import { type AmountError, formatMoney, getFractionDigitCount, MAX_AMOUNT, parseAmount } from './money';
 
-export function describeAmountError(error: AmountError, currency: string): string {
+function describeAmountError(error: AmountError, currency: string): string {
   const digitCount = getFractionDigitCount(currency);
   if (error === 'tooManyDecimals' && digitCount === 0) return t('homeFile.amountErrors.noDecimals', { currency });
   const maximum = formatMoney(MAX_AMOUNT, currency, { decimals: 'never' });

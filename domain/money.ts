@@ -9,12 +9,12 @@ export function getFractionDigitCount(currency: string): number {
   return CURRENCIES_WITH_THREE_DECIMALS.includes(currency) ? 3 : 2;
 }
 
-export function convertToMinorUnits(amount: number, currency: string): number {
+function convertToMinorUnits(amount: number, currency: string): number {
   // 15 significant digits discard the binary representation error, so 1.005 rounds to 101 and not to 100.
   return Math.round(Number((amount * 10 ** getFractionDigitCount(currency)).toPrecision(15)));
 }
 
-export function convertFromMinorUnits(minorUnits: number, currency: string): number {
+function convertFromMinorUnits(minorUnits: number, currency: string): number {
   return minorUnits / 10 ** getFractionDigitCount(currency);
 }
 
@@ -25,6 +25,19 @@ export function roundAmount(amount: number, currency: string): number {
 export function sumAmounts(amounts: readonly number[], currency: string): number {
   const minorUnits = amounts.reduce((sum, amount) => sum + convertToMinorUnits(amount, currency), 0);
   return convertFromMinorUnits(minorUnits, currency);
+}
+
+export interface Money {
+  amount: number;
+  currency: string;
+}
+
+/** One total for each currency, in order of first occurrence, because amounts are never converted. */
+export function sumByCurrency(values: readonly Money[]): Money[] {
+  return [...new Set(values.map(({ currency }) => currency))].map((currency) => {
+    const amounts = values.filter((value) => value.currency === currency).map(({ amount }) => amount);
+    return { currency, amount: sumAmounts(amounts, currency) };
+  });
 }
 
 interface MoneyFormatOptions {

@@ -1,6 +1,6 @@
 import { formatCalendarDate } from '@/domain/dates';
 import { html, renderPrintableDocument, type Html } from '@/domain/html';
-import { formatMoney, sumAmounts } from '@/domain/money';
+import { formatMoney, sumByCurrency } from '@/domain/money';
 import { formatArea, formatDimensions } from '@/domain/numbers';
 import { getFloorName } from '@/domain/rooms/floors';
 import { getTotalArea } from '@/domain/rooms/measurements';
@@ -62,16 +62,10 @@ function listItems({ appliance: appliances, document: documents }: InventoryReco
   ];
 }
 
-/** One sum for each currency, because amounts are never converted. Empty without any amount. */
+/** Empty without any amount. */
 function formatReceiptTotal(receipts: readonly HomeDocument[]): string {
-  const pricedReceipts = receipts.filter(({ amount }) => amount !== null);
-  return [...new Set(pricedReceipts.map(({ currency }) => currency))]
-    .map((currency) => {
-      const amounts = pricedReceipts
-        .filter((receipt) => receipt.currency === currency)
-        .map(({ amount }) => amount ?? 0);
-      return formatMoney(sumAmounts(amounts, currency), currency);
-    })
+  return sumByCurrency(receipts.flatMap(({ amount, currency }) => (amount === null ? [] : [{ amount, currency }])))
+    .map(({ amount, currency }) => formatMoney(amount, currency))
     .join(' + ');
 }
 

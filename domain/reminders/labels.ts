@@ -1,6 +1,4 @@
-import { differenceInCalendarDays, parseISO } from 'date-fns';
-
-import { formatCalendarDate } from '@/domain/dates';
+import { countDaysBetween, formatCalendarDate } from '@/domain/dates';
 import { type LocalDateTime, shiftDate, toLocalDateTime } from '@/domain/timeZones';
 import { t } from '@/i18n';
 import type { Reminder } from '@/types/records';
@@ -17,10 +15,6 @@ const LEAD_UNITS = [
 
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-function countDaysBetween(startDate: string, endDate: string): number {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 
 /** Appends the year to `pattern` when it is not the current one. */

@@ -1,5 +1,5 @@
 import { clampNumber } from '@/domain/geometry';
-import { sumAmounts } from '@/domain/money';
+import { type Money, sumByCurrency } from '@/domain/money';
 import { roundToDecimals } from '@/domain/numbers';
 import type { RenovationIdea } from '@/types/records';
 
@@ -67,17 +67,9 @@ export function estimateCost(plan: RenovationPlan): CostEstimate {
   };
 }
 
-export interface Money {
-  amount: number;
-  currency: string;
-}
-
-/** One total for each currency, because amounts in different currencies cannot be added. */
 export function getIdeaTotals(ideas: readonly Pick<RenovationIdea, 'estCost' | 'currency'>[]): Money[] {
-  return [...new Set(ideas.map((idea) => idea.currency))].sort().map((currency) => {
-    const amounts = ideas.filter((idea) => idea.currency === currency).map((idea) => idea.estCost);
-    return { currency, amount: sumAmounts(amounts, currency) };
-  });
+  const totals = sumByCurrency(ideas.map(({ estCost, currency }) => ({ amount: estCost, currency })));
+  return totals.sort((first, second) => first.currency.localeCompare(second.currency));
 }
 
 /** The statuses that have ideas, in the order idea, planned, done. */

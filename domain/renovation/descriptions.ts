@@ -1,9 +1,9 @@
 import { getFurnitureName } from '@/domain/furniture/names';
-import { formatMoney } from '@/domain/money';
+import { type Money, formatMoney } from '@/domain/money';
 import { formatArea } from '@/domain/numbers';
 import { t } from '@/i18n';
 
-import { GUIDE_CURRENCY, type CostEstimate, type Money } from './costs';
+import { GUIDE_CURRENCY, type CostEstimate } from './costs';
 import type { RenovationKind, RenovationPlan } from './plan';
 
 export function formatCost({ amount, currency }: Money): string {

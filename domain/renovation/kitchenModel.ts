@@ -39,7 +39,7 @@ const FRIDGE_WIDTH_M = 0.62;
 const MINIMUM_RUN_WITH_FRIDGE_M = 2.4;
 
 /** The end of the run that takes the fridge without covering a window, if any. */
-export function findFridgeSpan({ run }: KitchenPlan, windows: readonly Span[]): Span | null {
+function findFridgeSpan({ run }: KitchenPlan, windows: readonly Span[]): Span | null {
   if (run.endM - run.startM < MINIMUM_RUN_WITH_FRIDGE_M) return null;
   const ends = [
     { startM: run.endM - FRIDGE_WIDTH_M, endM: run.endM },

@@ -13,7 +13,7 @@ import type { SceneRoom } from '@/domain/scene/types';
 
 export const UNIT_DEPTH_M = 0.6;
 export const ISLAND_DEPTH_M = 0.8;
-export const STOOL_DEPTH_M = 0.4;
+const STOOL_DEPTH_M = 0.4;
 const MINIMUM_RUN_M = 1.2;
 const MAXIMUM_RUN_M = 6;
 const STANDING_SPACE_M = 0.5;

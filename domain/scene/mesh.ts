@@ -33,7 +33,7 @@ export function createWallFrame(wall: Wall): Frame {
   return { origin: wall.start, xAxis: wall.direction, yAxis: { x: -wall.normal.x, y: -wall.normal.y } };
 }
 
-export function transformPoint({ origin, xAxis, yAxis }: Frame, { x, y }: Point): Point {
+function transformPoint({ origin, xAxis, yAxis }: Frame, { x, y }: Point): Point {
   return { x: origin.x + xAxis.x * x + yAxis.x * y, y: origin.y + xAxis.y * x + yAxis.y * y };
 }
 

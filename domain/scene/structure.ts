@@ -11,7 +11,7 @@ import { layOutWalls, type WallRun } from './wallLayout';
 import { addWallLighting } from './wallLighting';
 
 /** Walls are grouped by the direction that they face, which bounds the draw calls for any number of rooms. */
-export const WALL_SECTOR_COUNT = 16;
+const WALL_SECTOR_COUNT = 16;
 
 /** Outer walls that face about the same way. One of the two meshes is drawn, depending on the camera. */
 export interface WallSector {

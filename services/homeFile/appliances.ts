@@ -1,13 +1,14 @@
 import type { HomeDatabase, HomeStores } from '@/db/homeDatabase';
 import { formatCalendarDate } from '@/domain/dates';
 import { getWarrantyReminderDate } from '@/domain/homeFile/warranty';
+import { shortenText } from '@/domain/shortenText';
 import { toInstant, toLocalDateTime } from '@/domain/timeZones';
 import { t } from '@/i18n';
 import { type OneOffReminderInput, setDerivedReminder } from '@/services/reminders/derivedReminder';
 import type { Appliance, RecordFields } from '@/types/records';
 
 const REMINDER_TIME = '09:00';
-/** In code points, so that the reminder's title stays within the limit of a title. */
+/** Leaves enough of a title's 200 characters for the rest of the reminder's title. */
 const MAX_NAME_LENGTH_IN_REMINDER = 80;
 
 type ApplianceFields = RecordFields<'appliance'>;
@@ -24,7 +25,7 @@ function createReminderInput(
   if (warrantyEnd === null || warrantyEnd < toLocalDateTime(now, timeZone).date) return null;
   return {
     title: t('homeFile.warranty.reminderTitle', {
-      name: [...name].slice(0, MAX_NAME_LENGTH_IN_REMINDER).join(''),
+      name: shortenText(name, MAX_NAME_LENGTH_IN_REMINDER),
       date: formatCalendarDate(warrantyEnd),
     }),
     type: 'other',

@@ -17,7 +17,7 @@ import { CUT_HEIGHT_M, SLAB_THICKNESS_M } from '../types';
 import type { WallRun } from '../wallLayout';
 import type { WallOpening } from '../wallOpenings';
 
-export const SLAB_MARGIN_M = 0.09;
+const SLAB_MARGIN_M = 0.09;
 export const PANE_WIDTH_M = 0.62;
 const SKIRTING = { heightM: 0.11, depthM: 0.02 };
 const FRAME_WIDTH_M = 0.05;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { timestampSchema } from '../../http/fields.js';
 import { RECORD_SCHEMAS } from './records/index.js';
 
-export const MAX_PUSH_RECORDS = 500;
+const MAX_PUSH_RECORDS = 500;
 export const MAX_PULL_RECORDS = 1000;
 export const MAX_SYNC_BYTES = 5 * 1024 * 1024;
 
