@@ -25,7 +25,7 @@ export default defineConfig({
   },
   globalSetup: './test/e2e/support/buildPreview.ts',
   webServer: {
-    command: `npx expo start dev --dev-client --no-dev --port ${previewPort}`,
+    command: `npx expo start dev --dev-client --port ${previewPort}`,
     cwd: __dirname,
     url: `${previewUrl}/status`,
     env: { CI: '1', EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' },

@@ -9,9 +9,11 @@ export interface Country {
 
 const DEFAULT_COUNTRY: Country = { code: 'GB', name: 'United Kingdom', currency: 'GBP' };
 
+const NAME_COLLATOR = new Intl.Collator('en');
+
 export const COUNTRIES: Country[] = getCountryDataList()
   .flatMap(({ iso2, name, currency: [currency] }) => (currency ? [{ code: iso2, name, currency }] : []))
-  .sort((first, second) => first.name.localeCompare(second.name));
+  .sort((first, second) => NAME_COLLATOR.compare(first.name, second.name));
 
 export const CURRENCIES: string[] = [...new Set(COUNTRIES.map((country) => country.currency))].sort();
 

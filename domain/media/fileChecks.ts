@@ -1,4 +1,5 @@
 export const MAX_FILE_MEGABYTES = 25;
+export const MAX_FILE_SIZE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 export const MAX_IMAGE_MEGAPIXELS = 50;
 export const PDF_MIME_TYPE = 'application/pdf';
 export const JPEG_MIME_TYPE = 'image/jpeg';
@@ -25,7 +26,7 @@ export class FileRejectedError extends Error {
 
 export function assertFileSize(sizeBytes: number | null): void {
   if (sizeBytes === 0) throw new FileRejectedError('empty');
-  if (sizeBytes !== null && sizeBytes > MAX_FILE_MEGABYTES * 1024 * 1024) throw new FileRejectedError('tooLarge');
+  if (sizeBytes !== null && sizeBytes > MAX_FILE_SIZE_BYTES) throw new FileRejectedError('tooLarge');
 }
 
 export function assertPixelCount(pixelCount = 0): void {

@@ -1,6 +1,5 @@
 import type { FileSource } from '@/adapters/fileStorage';
-
-export const MAX_FILE_SIZE_BYTES = 25 * 1024 * 1024;
+import { MAX_FILE_SIZE_BYTES } from '@/domain/media/fileChecks';
 
 export interface NewFile {
   source: FileSource;

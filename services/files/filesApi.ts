@@ -1,9 +1,8 @@
 import type { AxiosInstance } from 'axios';
 
+import { MAX_FILE_SIZE_BYTES } from '@/domain/media/fileChecks';
 import { createInvalidResponseError } from '@/services/apiClient';
 import type { components } from '@/types/api';
-
-import { MAX_FILE_SIZE_BYTES } from './fileService';
 
 const BASE_TIMEOUT_MS = 30_000;
 const MIN_BYTES_PER_MS = 30;

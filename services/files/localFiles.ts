@@ -1,9 +1,10 @@
 import type { FileStorage } from '@/adapters/fileStorage';
 import type { HomeDatabase } from '@/db/homeDatabase';
+import { MAX_FILE_SIZE_BYTES } from '@/domain/media/fileChecks';
 import { createSerialQueue } from '@/domain/serialQueue';
 import { toStorageError } from '@/domain/storageErrors';
 
-import { FileTooLargeError, MAX_FILE_SIZE_BYTES, type NewFile } from './fileService';
+import { FileTooLargeError, type NewFile } from './fileService';
 
 const FILE_URL_PATTERN = /^\/files\/([0-9a-f-]{36})$/;
 

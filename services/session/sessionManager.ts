@@ -7,7 +7,9 @@ import { seedDemoHome } from '@/demo/seedDemoHome';
 import { createSerialQueue } from '@/domain/serialQueue';
 import { ApiError, createApiClient } from '@/services/apiClient';
 import { deleteAccount, requestSignInCode, revokeSession, verifySignInCode, type User } from '@/services/auth';
+import { getErrorMessage } from '@/services/errorMessages';
 import { resetViewStores } from '@/stores/resetViewStores';
+import { showToast } from '@/stores/toastStore';
 
 import {
   closeHomeSession,
@@ -43,12 +45,17 @@ interface StoredSession {
 
 const SESSION_KEY = 'session';
 
+function showFailure(error: unknown): void {
+  showToast({ message: getErrorMessage(error), isError: true });
+}
+
 /** Resolves once the session of the last launch has been reopened. */
 export async function openSessionManager(adapters: Adapters, baseUrl: string): Promise<SessionManager> {
   const settings = await openDeviceSettings(adapters.sqlite);
   const store = createStore<SessionState>(() => ({ homeSession: null, interruption: null }));
   const publicApi = createApiClient({ baseUrl });
   const enqueue = createSerialQueue();
+  const endingsBySession = new WeakMap<HomeSession, Promise<void>>();
   let accountApi: AxiosInstance | null = null;
 
   function showSession(homeSession: HomeSession | null, interruption: SessionState['interruption'] = null): void {
@@ -72,18 +79,22 @@ export async function openSessionManager(adapters: Adapters, baseUrl: string): P
     await forgetSession();
   }
 
-  /** Ends `session` unless it has already ended, as after a late response. */
+  /** Ends `session` once. A later call, such as for a late response, shares the first one's outcome. */
   function endSession(
     session: HomeSession | null,
     interruption: SessionState['interruption'],
     cleanUp: (session: HomeSession) => Promise<void>,
   ): Promise<void> {
-    return enqueue(async () => {
-      if (!session || session !== store.getState().homeSession) return;
-      accountApi = null;
-      showSession(null, interruption);
-      await cleanUp(session);
-    });
+    if (!session) return Promise.resolve();
+    const ending =
+      endingsBySession.get(session) ??
+      enqueue(() => {
+        accountApi = null;
+        showSession(null, interruption);
+        return cleanUp(session);
+      });
+    endingsBySession.set(session, ending);
+    return ending;
   }
 
   async function suspendSession(session: HomeSession): Promise<void> {
@@ -102,8 +113,9 @@ export async function openSessionManager(adapters: Adapters, baseUrl: string): P
     accountApi = createApiClient({
       baseUrl,
       token,
-      onUnauthorized: () => void endSession(session, { reason: 'expired', email: user.email }, suspendSession),
-      onAccountDeleted: () => void endSession(session, { reason: 'accountDeleted' }, eraseSession),
+      onUnauthorized: () =>
+        void endSession(session, { reason: 'expired', email: user.email }, suspendSession).catch(showFailure),
+      onAccountDeleted: () => void endSession(session, { reason: 'accountDeleted' }, eraseSession).catch(showFailure),
     });
     const session = await openAccountSession(adapters, user, accountApi);
     session.services.sync.start();

@@ -1,5 +1,6 @@
+import { MAX_FILE_SIZE_BYTES } from '@/domain/media/fileChecks';
 import { StorageFullError } from '@/domain/storageErrors';
-import { FileTooLargeError, MAX_FILE_SIZE_BYTES } from '@/services/files';
+import { FileTooLargeError } from '@/services/files';
 import { waitUntil } from '@/test/support/waitUntil';
 
 import { addDocument, createPdfBytes } from './support/documents';
