@@ -133,10 +133,10 @@ export function setOpeningCounts(
   counts: Record<OpeningKind, number>,
   createId: () => string,
 ): Opening[] {
-  const listKept = (kind: OpeningKind): Opening[] =>
+  const listRetained = (kind: OpeningKind): Opening[] =>
     room.openings.filter((opening) => opening.kind === kind).slice(0, counts[kind]);
-  const kept = new Set([...listKept('door'), ...listKept('window')]);
-  const edited = { ...room, openings: room.openings.filter((opening) => kept.has(opening)) };
+  const retainedOpenings = new Set([...listRetained('door'), ...listRetained('window')]);
+  const edited = { ...room, openings: room.openings.filter((opening) => retainedOpenings.has(opening)) };
   const countMissing = (kind: OpeningKind): number => counts[kind] - countOpenings(edited, kind);
   const addOpenings = (openings: Omit<Opening, 'id'>[]): void => {
     edited.openings.push(...openings.map((opening) => ({ ...opening, id: createId() })));
