@@ -9,6 +9,7 @@ import {
   pressButton,
   requestCode,
   startDemo,
+  triggerSync,
   waitForHome,
 } from '../e2e/support/actions';
 import { expect, LONG_NAME, test } from './capture';
@@ -32,7 +33,17 @@ test('signing in and creating a home', async ({ page, context, server, capture }
   await expect(page.getByText('That code is wrong')).toBeVisible();
   await capture('sign-in-wrong-code');
 
+  const heldPull = new Promise((resolve) => void page.route('**/sync/pull*', resolve));
   await fillField(page, 'Six-digit code', server.getSignInCode(email));
+  await expect(page.getByText('Looking for your home')).toBeVisible();
+  await capture('first-sync-loading');
+  await page.route('**/sync/pull*', (route) => route.fulfill({ status: 503 }));
+  await (await heldPull).abort();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await capture('first-sync-error');
+  await page.unrouteAll();
+  await triggerSync(page);
+
   await fillField(page, 'Name', LONG_NAME);
   await fillField(page, 'Address', '12 Elm Road, Leeds');
   await expect(getButton(page, '12 Elm Road, Leeds')).toBeVisible();
