@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Panel } from '@/components/layout/Panel';
 import { SceneScreen, type SceneFrame } from '@/components/layout/SceneScreen';
 import { HomeScene } from '@/components/scene/HomeScene';
+import { TopFade } from '@/components/scene/TopFade';
 import { getFloorName, listFloors } from '@/domain/rooms/floors';
 import { useRecords } from '@/hooks/records';
 import { useHome, useRooms } from '@/hooks/useHome';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { setPanelPosition, usePanelStore, type PanelPosition } from '@/stores/panelStore';
 import { useSceneStore } from '@/stores/sceneStore';
 
@@ -17,12 +19,15 @@ import { HomeHeader } from './HomeHeader';
 import { useKeyboardOverlap, useTabBarHeight } from './tabBarMetrics';
 
 const LOWERED_CONTENT_HEIGHT = 250;
+const OFFLINE_NOTICE_HEIGHT = 24;
 const MAX_LOWERED_FRACTION = 0.43;
 const HALF_FRACTION = 0.54;
+/** How far the scene is masked below the header, which hides it behind the raised panel's rounded corners. */
+const CORNER_MASK_HEIGHT = 40;
 
-function getPanelHeights({ height, headerHeight }: SceneFrame, tabBarHeight: number): Record<PanelPosition, number> {
+function getPanelHeights({ height, headerHeight }: SceneFrame, loweredHeight: number): Record<PanelPosition, number> {
   return {
-    lowered: Math.min(LOWERED_CONTENT_HEIGHT + tabBarHeight, height * MAX_LOWERED_FRACTION),
+    lowered: Math.min(loweredHeight, height * MAX_LOWERED_FRACTION),
     half: height * HALF_FRACTION,
     raised: height - headerHeight,
   };
@@ -40,35 +45,40 @@ export function HomeShell({ children }: { children: ReactNode }): ReactElement {
   const fixtures = useRecords('fixture').data;
   const floorRooms = useMemo(() => rooms.filter((room) => room.floor === floor), [rooms, floor]);
   const tabBarHeight = useTabBarHeight();
+  const isOnline = useIsOnline();
+  const loweredHeight = LOWERED_CONTENT_HEIGHT + tabBarHeight + (isOnline ? 0 : OFFLINE_NOTICE_HEIGHT);
   const keyboardOverlap = useKeyboardOverlap();
   const isRaised = position === 'raised';
   const focusedRoom = floorRooms.find((room) => room.id === cameraTarget?.roomId);
 
   function renderScene(frame: SceneFrame): ReactNode {
     // A raised panel hides the scene, so the camera keeps its framing.
-    const panelHeight = getPanelHeights(frame, tabBarHeight)[isRaised ? 'lowered' : position];
+    const panelHeight = getPanelHeights(frame, loweredHeight)[isRaised ? 'lowered' : position];
     const controlsHeight = floors.length > 1 && !focusedRoom ? FLOOR_CONTROLS_HEIGHT : 0;
     const insets = { top: frame.headerHeight, bottom: panelHeight + controlsHeight };
     if (floorRooms.length === 0) return !isRaised && <EmptyFloor insets={insets} hasOtherRooms={rooms.length > 0} />;
     if (!furniture || !fixtures) return null;
     return (
-      <HomeScene
-        rooms={floorRooms}
-        furniture={furniture}
-        fixtures={fixtures}
-        insets={insets}
-        labels={isRaised ? 'none' : 'rooms'}
-        focusedRoomId={focusedRoom?.id}
-        pinnedFixtureId={isRaised ? null : cameraTarget?.fixtureId}
-        isInteractive={!isRaised}
-        onRoomPress={(roomId) => router.push(`/rooms/${roomId}`)}
-        accessibilityLabel={t('home.sceneLabel', { name: getFloorName(floor) })}
-      />
+      <>
+        <HomeScene
+          rooms={floorRooms}
+          furniture={furniture}
+          fixtures={fixtures}
+          insets={insets}
+          labels={isRaised ? 'none' : 'rooms'}
+          focusedRoomId={focusedRoom?.id}
+          pinnedFixtureId={isRaised ? null : cameraTarget?.fixtureId}
+          isInteractive={!isRaised}
+          onRoomPress={(roomId) => router.push(`/rooms/${roomId}`)}
+          accessibilityLabel={t('home.sceneLabel', { name: getFloorName(floor) })}
+        />
+        {isRaised && <TopFade height={frame.headerHeight + CORNER_MASK_HEIGHT} />}
+      </>
     );
   }
 
   function renderOverlay(frame: SceneFrame): ReactNode {
-    const heights = getPanelHeights(frame, tabBarHeight);
+    const heights = getPanelHeights(frame, loweredHeight);
     return (
       <>
         {!isRaised && (

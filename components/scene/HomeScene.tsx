@@ -51,8 +51,7 @@ export function HomeScene({
     const pins = createFixtureLabels(rooms, fixtures).filter(({ id }) => id === pinnedFixtureId);
     if (labelMode === 'none') return pins;
     if (labelMode === 'measurements') return [...pins, ...createMeasurementLabels(rooms)];
-    const otherLabels = createRoomLabels(rooms.filter((room) => room !== focusedRoom));
-    return [...pins, ...(focusedRoom ? createFocusedRoomLabels(focusedRoom) : []), ...otherLabels];
+    return [...pins, ...(focusedRoom ? createFocusedRoomLabels(focusedRoom) : createRoomLabels(rooms))];
   }, [rooms, fixtures, labelMode, focusedRoom, pinnedFixtureId]);
 
   function openRoomAt(screenPoint: Point): void {
