@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +7,7 @@ import { RoomThumbnail } from '@/components/rooms/RoomRow';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { CheckRow } from '@/components/ui/Checkbox';
+import { ListRow } from '@/components/ui/ListRow';
 import { getFloorName } from '@/domain/rooms/floors';
 import { useRooms } from '@/hooks/useHome';
 
@@ -50,6 +52,15 @@ export function LocationStep({ roomId, onSelect, onContinue, exits }: LocationSt
           ))}
         </RowGroup>
       </View>
+      <RowGroup>
+        <ListRow
+          icon="add"
+          title={t('rooms.add.title')}
+          titleColor="primary"
+          hasChevron={false}
+          onPress={() => router.push('/rooms/new')}
+        />
+      </RowGroup>
     </StepScreen>
   );
 }
