@@ -33,7 +33,10 @@ export function ChatScreen(): ReactElement {
 
   const hasConversation = chat.messages.length > 0 || chat.openQuestion !== null;
   const isConversationVisible = hasConversation && position !== 'lowered';
-  const lastQuestion = isConversationVisible ? chat.messages.find(({ role }) => role === 'user')?.text : undefined;
+  const lastQuestion = isConversationVisible ? chat.messages.find(({ role }) => role === 'user') : undefined;
+  // The last question is suggested again once a fixture has changed, as after "Add the water main".
+  const isAnswerStale = lastQuestion && records?.fixtures.some(({ updatedAt }) => updatedAt > lastQuestion.createdAt);
+  const answeredQuestion = isAnswerStale ? undefined : lastQuestion?.text;
 
   const isNextUpVisible = !isCompact || position !== 'lowered';
   const areChipsVisible = !(isCompact && position === 'half' && chat.messages[0]?.roomRef);
@@ -84,9 +87,9 @@ export function ChatScreen(): ReactElement {
       )}
       <View className="gap-2 px-page pb-3 pt-2">
         {areChipsVisible && (
-          <ChipRow>
+          <ChipRow key={lastQuestion?.id}>
             {suggestions
-              .filter((question) => question !== lastQuestion)
+              .filter((question) => question !== answeredQuestion)
               .map((question) => (
                 <Chip key={question} label={question} isDisabled={chat.isThinking} onPress={() => chat.ask(question)} />
               ))}
