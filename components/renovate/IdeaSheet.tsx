@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { FormTextField } from '@/components/ui/TextField';
 import { getChangedFields } from '@/domain/changedFields';
-import { formatAmountInput } from '@/domain/money';
+import { formatAmountInput, getCurrencySymbol } from '@/domain/money';
 import { GUIDE_CURRENCY } from '@/domain/renovation/costs';
 import { createIdeaSchema, IDEA_STATUSES, type IdeaFormValues, type IdeaValues } from '@/domain/renovation/ideaForm';
 import { useHomeDatabase } from '@/hooks/records';
@@ -59,7 +59,7 @@ function IdeaForm({ idea, onSaved }: { idea: IdeaDraft; onSaved: () => void }): 
         control={control}
         name="estCost"
         label={t('renovate.cost')}
-        suffix={currency.value}
+        suffix={getCurrencySymbol(currency.value)}
         inputMode="decimal"
         selectTextOnFocus
       />

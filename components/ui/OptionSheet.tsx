@@ -37,6 +37,10 @@ export function OptionSheet<Value>({
   const matches = options.filter((option) =>
     foldText(`${option.label} ${option.description ?? ''}`).includes(foldedQuery),
   );
+  // A truncated list starts with the selected option, which could otherwise be cut off.
+  if (matches.length > MAX_VISIBLE_OPTIONS) {
+    matches.sort((first, second) => Number(second.value === value) - Number(first.value === value));
+  }
   return (
     <Sheet isOpen={isOpen} onClose={onClose} onClosed={() => setQuery('')} title={title}>
       {options.length > SEARCH_THRESHOLD && (
