@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +18,7 @@ const BOTTOM_OFFSET = 86;
 const CONTAINER_STYLE = { width: '100%', maxWidth: 480 } as const;
 
 export function ToastHost(): ReactElement | null {
+  const { t } = useTranslation();
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
 
@@ -37,11 +39,11 @@ export function ToastHost(): ReactElement | null {
       <KeyboardStickyView offset={{ opened: insets.bottom }} style={CONTAINER_STYLE}>
         <View
           role={isError ? 'alert' : 'status'}
-          className={`min-h-field flex-row items-center gap-2.5 rounded-card pl-4 pr-2 ${isError ? 'bg-danger' : 'bg-ink'}`}
+          className={`min-h-field flex-row items-center rounded-card pl-4 ${isError ? 'bg-danger' : 'bg-ink'}`}
           style={shadows.floating}
         >
           <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} size={18} color={isError ? 'on-dark' : 'mint'} />
-          <Text variant="control" color="on-dark" numberOfLines={4} className="flex-1 py-2.5">
+          <Text variant="control" color="on-dark" numberOfLines={4} className="flex-1 py-2.5 pl-2.5">
             {message}
           </Text>
           {action && (
@@ -51,13 +53,21 @@ export function ToastHost(): ReactElement | null {
                 hideToast();
                 action.onPress();
               }}
-              className="min-h-target justify-center px-3 active:opacity-60"
+              className="min-h-target justify-center pl-3 pr-1 active:opacity-60"
             >
               <Text variant="row" color={isError ? 'on-dark' : 'highlight'}>
                 {action.label}
               </Text>
             </Pressable>
           )}
+          <Pressable
+            role="button"
+            aria-label={t('common.dismiss')}
+            onPress={hideToast}
+            className="h-target w-target items-center justify-center active:opacity-60"
+          >
+            <Icon name="close" size={18} color="on-dark" />
+          </Pressable>
         </View>
       </KeyboardStickyView>
     </View>
