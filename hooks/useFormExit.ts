@@ -16,6 +16,11 @@ export function goBack(): void {
   else router.replace('/');
 }
 
+/** True for the back gesture and Android's back button. */
+export function isBackAction(action: NavigationAction): boolean {
+  return action.type === 'GO_BACK' || action.type === 'POP';
+}
+
 /** Asks before the header button, a swipe or Android's back button discards unsaved edits. */
 export function useFormExit(isDirty: boolean): FormExit {
   const navigation = useNavigation();

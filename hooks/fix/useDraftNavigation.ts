@@ -6,11 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { DRAFT_STEPS, getReachableStep, getResumeStep, hasDraftContent, type DraftStep } from '@/domain/fix/draft';
 import { useHomeDatabase } from '@/hooks/records';
 import { useAction } from '@/hooks/useAction';
-import { goBack } from '@/hooks/useFormExit';
+import { goBack, isBackAction } from '@/hooks/useFormExit';
 import { showUndoToast } from '@/stores/toastStore';
 import type { FixRequest } from '@/types/records';
-
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 export interface DraftNavigation {
   step: DraftStep;
@@ -58,7 +56,7 @@ export function useDraftNavigation(draft: FixRequest): DraftNavigation {
 
   // The back gesture and Android's back button go to the previous step, as the header's button does.
   usePreventRemove(step !== 'location', ({ data: { action } }) => {
-    if (isLeavingRef.current || !BACK_ACTION_TYPES.includes(action.type)) navigation.dispatch(action);
+    if (isLeavingRef.current || !isBackAction(action)) navigation.dispatch(action);
     else moveBy(-1);
   });
 
