@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Panel } from '@/components/layout/Panel';
 import { SceneScreen, type SceneFrame } from '@/components/layout/SceneScreen';
 import { HomeScene } from '@/components/scene/HomeScene';
-import { TopFade } from '@/components/scene/TopFade';
+import { SceneCover } from '@/components/scene/SceneCover';
 import { getFloorName, listFloors } from '@/domain/rooms/floors';
 import { useRecords } from '@/hooks/records';
 import { useHome, useRooms } from '@/hooks/useHome';
@@ -22,8 +22,6 @@ const LOWERED_CONTENT_HEIGHT = 250;
 const OFFLINE_NOTICE_HEIGHT = 24;
 const MAX_LOWERED_FRACTION = 0.43;
 const HALF_FRACTION = 0.54;
-/** How far the scene is masked below the header, which hides it behind the raised panel's rounded corners. */
-const CORNER_MASK_HEIGHT = 40;
 
 function getPanelHeights({ height, headerHeight }: SceneFrame, loweredHeight: number): Record<PanelPosition, number> {
   return {
@@ -72,7 +70,7 @@ export function HomeShell({ children }: { children: ReactNode }): ReactElement {
           onRoomPress={(roomId) => router.push(`/rooms/${roomId}`)}
           accessibilityLabel={t('home.sceneLabel', { name: getFloorName(floor) })}
         />
-        {isRaised && <TopFade height={frame.headerHeight + CORNER_MASK_HEIGHT} />}
+        <SceneCover isVisible={isRaised} />
       </>
     );
   }

@@ -5,6 +5,7 @@ import { Panel } from '@/components/layout/Panel';
 import { SceneScreen, type SceneFrame } from '@/components/layout/SceneScreen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { HomeScene } from '@/components/scene/HomeScene';
+import { SceneCover } from '@/components/scene/SceneCover';
 import { useRecords } from '@/hooks/records';
 import { useRooms } from '@/hooks/useHome';
 import type { Room } from '@/types/records';
@@ -36,15 +37,18 @@ export function RoomDetailScreen({ room }: { room: Room }): ReactElement {
       header={<ScreenHeader headerAction={<RoomMenu room={room} />} />}
       renderScene={(frame) =>
         furniture && (
-          <HomeScene
-            rooms={sceneRooms}
-            neighborRooms={neighbors}
-            furniture={furniture}
-            fixtures={fixtures}
-            insets={{ top: frame.headerHeight - HEADER_OVERLAP, bottom: getPanelHeights(frame).half }}
-            labels="measurements"
-            accessibilityLabel={t('home.sceneLabel', { name: room.name })}
-          />
+          <>
+            <HomeScene
+              rooms={sceneRooms}
+              neighborRooms={neighbors}
+              furniture={furniture}
+              fixtures={fixtures}
+              insets={{ top: frame.headerHeight - HEADER_OVERLAP, bottom: getPanelHeights(frame).half }}
+              labels="measurements"
+              accessibilityLabel={t('home.sceneLabel', { name: room.name })}
+            />
+            <SceneCover isVisible={position === 'raised'} />
+          </>
         )
       }
       renderOverlay={(frame) => (
