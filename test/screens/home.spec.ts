@@ -9,6 +9,7 @@ import {
   pressButton,
   requestCode,
   startDemo,
+  submitRoomForm,
   triggerSync,
   waitForHome,
 } from '../e2e/support/actions';
@@ -66,8 +67,15 @@ test('a home made by hand', async ({ page, context, server, capture }) => {
   await pressButton(page, 'Discard');
 
   await addRoom(page, { name: 'Living room', width: '4.6', length: '4.4', windowCount: 2 });
-  await addRoom(page, { name: 'Kitchen', width: '3.6', length: '3.2' });
-  await addRoom(page, { name: 'Bedroom', windowCount: 2 });
+  await pressButton(page, 'Add a room');
+  await pressButton(page, /^Add by hand/);
+  await pressButton(page, 'Kitchen');
+  await fillField(page, 'Width', '3.6');
+  await fillField(page, 'Length', '3.2');
+  await pressButton(page, 'Save and add another');
+  await expect(page.getByText('Kitchen added')).toBeVisible();
+  await capture('room-form-next');
+  await submitRoomForm(page, { name: 'Bedroom', windowCount: 2 });
   await addRoom(page, { name: 'Bathroom', width: '2.2', length: '2.6' });
   await context.setOffline(true);
   await addRoom(page, { name: LONG_NAME, width: '3', length: '3' });
