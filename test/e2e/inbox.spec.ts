@@ -59,6 +59,7 @@ test('opening a message clears its unread marker and lowers the badge', async ({
   await startDemo(page);
   await page.getByRole('tab', { name: 'Inbox, 2 unread' }).click();
   await pressButton(page, /^Unread, Northfield Water/);
+  await expect(page.getByRole('heading', { name: /^Supply off/ })).toBeVisible();
   await pressButton(page, 'Back');
 
   await expect(getButton(page, /^Northfield Water/)).toBeVisible();
