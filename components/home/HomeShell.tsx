@@ -23,9 +23,14 @@ const OFFLINE_NOTICE_HEIGHT = 24;
 const MAX_LOWERED_FRACTION = 0.43;
 const HALF_FRACTION = 0.54;
 
-function getPanelHeights({ height, headerHeight }: SceneFrame, loweredHeight: number): Record<PanelPosition, number> {
+function getPanelHeights(
+  { height, headerHeight }: SceneFrame,
+  tabBarHeight: number,
+  isOnline: boolean,
+): Record<PanelPosition, number> {
+  const noticeHeight = isOnline ? 0 : OFFLINE_NOTICE_HEIGHT;
   return {
-    lowered: Math.min(loweredHeight, height * MAX_LOWERED_FRACTION),
+    lowered: Math.min(LOWERED_CONTENT_HEIGHT + tabBarHeight, height * MAX_LOWERED_FRACTION) + noticeHeight,
     half: height * HALF_FRACTION,
     raised: height - headerHeight,
   };
@@ -44,14 +49,13 @@ export function HomeShell({ children }: { children: ReactNode }): ReactElement {
   const floorRooms = useMemo(() => rooms.filter((room) => room.floor === floor), [rooms, floor]);
   const tabBarHeight = useTabBarHeight();
   const isOnline = useIsOnline();
-  const loweredHeight = LOWERED_CONTENT_HEIGHT + tabBarHeight + (isOnline ? 0 : OFFLINE_NOTICE_HEIGHT);
   const keyboardOverlap = useKeyboardOverlap();
   const isRaised = position === 'raised';
   const focusedRoom = floorRooms.find((room) => room.id === cameraTarget?.roomId);
 
   function renderScene(frame: SceneFrame): ReactNode {
     // A raised panel hides the scene, so the camera keeps its framing.
-    const panelHeight = getPanelHeights(frame, loweredHeight)[isRaised ? 'lowered' : position];
+    const panelHeight = getPanelHeights(frame, tabBarHeight, isOnline)[isRaised ? 'lowered' : position];
     const controlsHeight = floors.length > 1 && !focusedRoom ? FLOOR_CONTROLS_HEIGHT : 0;
     const insets = { top: frame.headerHeight, bottom: panelHeight + controlsHeight };
     if (floorRooms.length === 0) return !isRaised && <EmptyFloor insets={insets} hasOtherRooms={rooms.length > 0} />;
@@ -76,7 +80,7 @@ export function HomeShell({ children }: { children: ReactNode }): ReactElement {
   }
 
   function renderOverlay(frame: SceneFrame): ReactNode {
-    const heights = getPanelHeights(frame, loweredHeight);
+    const heights = getPanelHeights(frame, tabBarHeight, isOnline);
     return (
       <>
         {!isRaised && (

@@ -68,7 +68,7 @@ test('a home made by hand', async ({ page, context, server, capture }) => {
 
   await addRoom(page, { name: 'Living room', width: '4.6', length: '4.4', windowCount: 2 });
   await pressButton(page, 'Add a room');
-  await pressButton(page, /^Add by hand/);
+  await page.getByRole('dialog').getByRole('button', { name: 'Add by hand' }).click();
   await pressButton(page, 'Kitchen');
   await fillField(page, 'Width', '3.6');
   await fillField(page, 'Length', '3.2');
