@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Backdrop } from '@/components/layout/Backdrop';
 import { Logo } from '@/components/layout/Logo';
@@ -17,6 +17,7 @@ import { useAction } from '@/hooks/useAction';
 import { useSessionManager, useSessionState } from '@/hooks/useSessionManager';
 
 const GROUND_FLOOR_ROOMS = SAMPLE_ROOMS.filter((room) => room.floor === 0);
+const SHORT_SCREEN_HEIGHT = 640;
 const SCENE_INSETS = { top: 0, bottom: 0 };
 
 export function WelcomeScreen(): ReactElement {
@@ -24,6 +25,7 @@ export function WelcomeScreen(): ReactElement {
   const sessionManager = useSessionManager();
   const { interruption } = useSessionState();
   const bottomPadding = useBottomPadding();
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const startDemo = useAction(() => sessionManager.startDemo());
   return (
     <View className="flex-1">
@@ -32,7 +34,7 @@ export function WelcomeScreen(): ReactElement {
         <Logo />
       </HeaderArea>
       <ScrollView bounces={false} contentContainerClassName="grow">
-        <View className="min-h-[120px] flex-1">
+        <View className="min-h-[150px] flex-1">
           <HomeScene
             rooms={GROUND_FLOOR_ROOMS}
             furniture={SAMPLE_FURNITURE}
@@ -49,7 +51,7 @@ export function WelcomeScreen(): ReactElement {
           {interruption?.reason === 'accountDeleted' && (
             <Notice message={t('auth.accountDeleted')} icon="checkmark-circle-outline" tone="success" />
           )}
-          <Text role="heading" variant="hero">
+          <Text role="heading" variant={isShortScreen ? 'title' : 'hero'}>
             {t('auth.welcome.title')}
           </Text>
           <Text color="secondary" className="mb-2.5">

@@ -51,8 +51,8 @@ export function HomeDetailsScreen(): ReactElement {
       <PageTitle title={home.name} subtitle={home.addressText} />
       <View className="flex-row flex-wrap gap-2">
         <StatTile label={t('rooms.area')} value={formatArea(getTotalArea(rooms))} />
-        <StatTile label={t('home.details.rooms')} value={String(rooms.length)} />
-        <StatTile label={t('home.form.floors')} value={String(floors.length)} />
+        <StatTile label={t('home.details.rooms', { count: rooms.length })} value={String(rooms.length)} />
+        <StatTile label={t('home.details.floors', { count: floors.length })} value={String(floors.length)} />
       </View>
       {floors.map((floor) => (
         <Section key={floor} title={getFloorName(floor)}>

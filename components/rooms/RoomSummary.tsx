@@ -33,6 +33,8 @@ export function RoomSummary({ room, furniture }: { room: Room; furniture: readon
   const { t } = useTranslation();
   const bottomPadding = useBottomPadding();
   const openForRoom = (pathname: string) => (): void => router.push({ pathname, params: { roomId: room.id } });
+  const windowCount = countOpenings(room, 'window');
+  const doorCount = countOpenings(room, 'door');
   const facts = [
     getFloorName(room.floor),
     formatDimensions(room.widthM, room.lengthM),
@@ -56,8 +58,8 @@ export function RoomSummary({ room, furniture }: { room: Room; furniture: readon
           <View className="flex-row flex-wrap gap-2">
             <StatTile label={t('rooms.area')} value={formatArea(room.areaM2)} />
             {room.heightM !== null && <StatTile label={t('rooms.height')} value={formatLength(room.heightM)} />}
-            <StatTile label={t('rooms.windows')} value={String(countOpenings(room, 'window'))} />
-            <StatTile label={t('rooms.doors')} value={String(countOpenings(room, 'door'))} />
+            <StatTile label={t('rooms.stats.windows', { count: windowCount })} value={String(windowCount)} />
+            <StatTile label={t('rooms.stats.doors', { count: doorCount })} value={String(doorCount)} />
           </View>
           <ChipRow>
             <Chip icon="scan-outline" label={t('rooms.actions.rescan')} onPress={openForRoom('/scan')} />

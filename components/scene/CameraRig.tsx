@@ -19,6 +19,8 @@ export function CameraRig({ camera }: { camera: CameraController }): ReactElemen
 
   useEffect(() => {
     const unsubscribe = camera.subscribe(() => invalidate());
+    // The pose may have changed between the first frame and this subscription.
+    invalidate();
     // iOS suspends GL work while the app is inactive.
     const subscription = AppState.addEventListener('change', () => invalidate());
     return () => {

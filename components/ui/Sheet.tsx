@@ -78,7 +78,7 @@ export function Sheet({ isOpen, onClose, onClosed, title, children }: SheetProps
         onAccessibilityEscape={onClose}
       >
         <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
-        <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + sizes.target }]}>
+        <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + sizes.page }]}>
           <Pressable role="button" aria-label={t('common.close')} onPress={onClose} className="absolute inset-0" />
           <Animated.View style={[styles.panel, panelStyle]}>
             <View className="shrink rounded-t-sheet bg-background">

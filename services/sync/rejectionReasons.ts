@@ -1,8 +1,8 @@
 import { t } from '@/i18n';
-import syncTexts from '@/i18n/en/sync.json';
+import translation from '@/i18n/en.json';
 
-function isKnownCode(code: string): code is keyof typeof syncTexts.reasons {
-  return code in syncTexts.reasons;
+function isKnownCode(code: string): code is keyof typeof translation.sync.reasons {
+  return code in translation.sync.reasons;
 }
 
 /** The cause of a rejected record or a failed upload, and what the resident can do about it. */
