@@ -12,7 +12,8 @@ type PageRow = Change & { epoch: string; homeVersion: string; version: string | 
 /** `cursor` is `<epoch>.<version>`. One that this database did not issue pulls from the start. */
 export async function pullChanges(database: Queryable, homeId: string, cursor = '.0'): Promise<PullResponse> {
   const [cursorEpoch, cursorVersion] = cursor.split('.');
-  // One statement reads the counter and the page from one snapshot.
+  // One statement reads the counter and the page from one snapshot. With a constant limit, a planner that
+  // underestimates the home's size sorts all remaining records for each page; the subquery makes it follow the index.
   const { rows } = await database.execute<PageRow>(sql`
     select home.epoch, home.version as "homeVersion", page.version, page.type, page.data as record
     from ${homes} home
@@ -24,7 +25,7 @@ export async function pullChanges(database: Queryable, homeId: string, cursor = 
         else 0
       end
       order by version
-      limit ${MAX_PULL_RECORDS}
+      limit (select ${MAX_PULL_RECORDS}::int)
     ) page on page.preceding_byte_count < ${MAX_SYNC_BYTES}
     where home.id = ${homeId}
     order by page.version`);
