@@ -1,37 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
-import { Button } from './Button';
+import { Confirmation, type ConfirmationProps } from './Confirmation';
 import { Sheet, type SheetProps } from './Sheet';
-import { Text } from './Text';
 import { useSheetAction } from './useSheetAction';
 
-interface ConfirmSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title'> {
-  message: string;
-  /** The label of the filled button, which closes the sheet and changes nothing. */
-  safeLabel: string;
-  destructiveLabel: string;
-  /** Runs after the sheet has closed. */
-  onConfirm: () => void;
-  children?: ReactNode;
-}
+type ConfirmSheetProps = Pick<SheetProps, 'isOpen' | 'onClose' | 'title'> & Omit<ConfirmationProps, 'onCancel'>;
 
-export function ConfirmSheet({
-  message,
-  safeLabel,
-  destructiveLabel,
-  onConfirm,
-  children,
-  ...sheet
-}: ConfirmSheetProps): ReactElement {
-  const { closeThen, runPendingAction } = useSheetAction(sheet.onClose);
+/** `onConfirm` runs after the sheet has closed. */
+export function ConfirmSheet({ isOpen, onClose, title, onConfirm, ...confirmation }: ConfirmSheetProps): ReactElement {
+  const { closeThen, runPendingAction } = useSheetAction(onClose);
   return (
-    <Sheet {...sheet} onClosed={runPendingAction}>
-      <Text color="secondary" className="mb-1">
-        {message}
-      </Text>
-      {children}
-      <Button label={safeLabel} onPress={sheet.onClose} />
-      <Button variant="danger" label={destructiveLabel} onPress={() => closeThen(onConfirm)} />
+    <Sheet isOpen={isOpen} onClose={onClose} onClosed={runPendingAction} title={title}>
+      <Confirmation {...confirmation} onCancel={onClose} onConfirm={() => closeThen(onConfirm)} />
     </Sheet>
   );
 }
