@@ -46,6 +46,13 @@ const phoneRestrictions = [
   },
 ];
 
+/** Metro bundles every module that an imported entry point re-exports. */
+const oversizedEntryPoints = [
+  { name: 'date-fns', message: "Import each function from its subpath, such as 'date-fns/format'." },
+  { name: '@expo/vector-icons', message: "Import one icon set, such as '@expo/vector-icons/Ionicons'." },
+  { name: '@expo-google-fonts/inter', message: "Import one weight, such as '@expo-google-fonts/inter/400Regular'." },
+];
+
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'ios/', 'android/', 'types/api.ts', '**/migrations/']),
   expoConfig,
@@ -71,7 +78,10 @@ module.exports = defineConfig([
   {
     files: LAYERS.flat().map((directory) => `${directory}/**/*.{ts,tsx}`),
     ignores: TEST_FILES,
-    rules: { 'no-restricted-syntax': ['error', ...phoneRestrictions] },
+    rules: {
+      'no-restricted-syntax': ['error', ...phoneRestrictions],
+      'no-restricted-imports': ['error', { paths: oversizedEntryPoints }],
+    },
   },
   {
     // react-three-fiber's elements take three.js properties.

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import { shiftDate, toLocalDateTime } from '@/domain/timeZones';
 import { addAppliance } from '@/services/homeFile/appliances';

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import { estimateCost, GUIDE_CURRENCY } from '@/domain/renovation/costs';
 import { planRenovation } from '@/domain/renovation/plan';

@@ -1,4 +1,5 @@
-import { getISODay, parseISO } from 'date-fns';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
 
 import { shiftDate, toLocalDateTime } from '@/domain/timeZones';
 import type { Reminder } from '@/types/records';

@@ -1,4 +1,5 @@
-import { isValid, parseISO } from 'date-fns';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import ICAL from 'ical.js';
 
 import { BinCalendarError } from './BinCalendarError';
