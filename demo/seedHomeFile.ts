@@ -35,8 +35,7 @@ async function seedAppliances(
   };
   const dishwasher = await addAppliance(database, dishwasherFields, now);
 
-  // The reminders of these two warranties are in the past, so the sample has none for them.
-  await repositories.appliance.create({
+  const televisionFields = {
     name: 'Television',
     brand: 'Lumen',
     modelNumber: 'L55-OLED',
@@ -44,7 +43,9 @@ async function seedAppliances(
     roomId: SAMPLE_ROOM_IDS.livingRoom,
     purchaseDate: shiftDate(today, { years: -2, weeks: 3 }),
     warrantyEnd: shiftDate(today, { weeks: 3 }),
-  });
+  };
+  await addAppliance(database, televisionFields, now);
+
   const boiler = await repositories.appliance.create({
     name: 'Boiler',
     brand: 'Calder',

@@ -41,6 +41,12 @@ export function NativeDatePicker({
     }
   }
 
+  // Reported at once, so that dismissing the sheet does not lose the selection.
+  function selectDate(date: Date): void {
+    setPendingDate(date);
+    submitDate(date);
+  }
+
   function confirmPendingDate(): void {
     submitDate(pendingDate);
     setIsOpen(false);
@@ -64,7 +70,7 @@ export function NativeDatePicker({
           display={mode === 'date' ? 'inline' : 'spinner'}
           themeVariant="light"
           accentColor={colors.primary}
-          onValueChange={(_event, date) => setPendingDate(date)}
+          onValueChange={(_event, date) => selectDate(date)}
         />
       </PickerSheet>
     </>

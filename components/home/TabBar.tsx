@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { ScreenToastOutlet } from '@/components/layout/ScreenToastOutlet';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useUnreadMessageCount } from '@/hooks/inbox/useUnreadMessageCount';
 import { useHaptics } from '@/hooks/useHaptics';
-import { setPanelPosition, type PanelPosition } from '@/stores/panelStore';
+import { setPanelPosition, usePanelStore, type PanelPosition } from '@/stores/panelStore';
 
 import { useKeyboardOverlap, useTabBarHeight } from './tabBarMetrics';
 
@@ -43,6 +44,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const height = useTabBarHeight();
   const keyboardOverlap = useKeyboardOverlap();
   const keyboardSpacerStyle = useAnimatedStyle(() => ({ height: keyboardOverlap.get() }));
+  const isPanelRaised = usePanelStore(({ position }) => position === 'raised');
   const selectedRouteName = state.routes[state.index]?.name;
 
   useEffect(() => setPanelPosition(getOpeningPosition(selectedRouteName)), [selectedRouteName]);
@@ -55,6 +57,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 
   return (
     <>
+      {isPanelRaised && <ScreenToastOutlet layer="screen" />}
       <Animated.View style={keyboardSpacerStyle} />
       <View role="tablist" className="flex-row border-t border-border bg-card px-1.5" style={{ height }}>
         {TABS.map(({ routeName, labelKey, icon }) => {

@@ -9,8 +9,10 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 import { DateField } from '@/components/ui/DateField';
 import { FormTextField } from '@/components/ui/TextField';
 import { applianceFormSchema, type ApplianceFormValues } from '@/domain/homeFile/applianceForm';
-import { WARRANTY_REMINDER_LEAD_DAYS } from '@/domain/homeFile/warranty';
+import { getWarrantyStatus } from '@/domain/homeFile/warranty';
 import { shiftDate } from '@/domain/timeZones';
+import { useHomeClock } from '@/hooks/plan/useHomeClock';
+import { useNotificationPermission } from '@/hooks/plan/useNotificationPermission';
 import { useAction } from '@/hooks/useAction';
 import { useFormExit } from '@/hooks/useFormExit';
 import { showToast } from '@/stores/toastStore';
@@ -29,11 +31,15 @@ export function ApplianceFormScreen({ title, initialValues, onSave }: ApplianceF
   const form = useForm({ defaultValues: initialValues, resolver: zodResolver(applianceFormSchema) });
   const { control, formState } = form;
   const [purchaseDate, warrantyEnd, roomId] = useWatch({ control, name: ['purchaseDate', 'warrantyEnd', 'roomId'] });
+  const { today } = useHomeClock();
+  const { requestPermission } = useNotificationPermission();
+  const isExpired = getWarrantyStatus(warrantyEnd, today).kind === 'expired';
   const exit = useFormExit(formState.isDirty);
   const save = useAction(onSave, {
     onSuccess() {
       showToast({ message: t('homeFile.applianceForm.saved') });
       exit.leave();
+      if (warrantyEnd !== null && !isExpired) void requestPermission();
     },
   });
   const optionalFieldProps = { control, placeholder: t('common.optional'), autoCorrect: false };
@@ -74,7 +80,7 @@ export function ApplianceFormScreen({ title, initialValues, onSave }: ApplianceF
       />
       <DateField
         label={t('homeFile.appliance.warrantyEnd')}
-        hint={t('homeFile.applianceForm.warrantyHint', { count: WARRANTY_REMINDER_LEAD_DAYS })}
+        hint={isExpired ? undefined : t('homeFile.applianceForm.warrantyHint')}
         error={formState.errors.warrantyEnd?.message}
         value={warrantyEnd}
         onChange={(date) => setDate('warrantyEnd', date)}

@@ -12,6 +12,9 @@ import Animated, {
 
 import { durationsMs, shadows, sizes } from '@/config/theme';
 
+import { ScreenToastOutlet } from './ScreenToastOutlet';
+import { useBottomPadding } from './useBottomPadding';
+
 const TIMING = { duration: durationsMs.sheet, easing: Easing.out(Easing.cubic) };
 const DRAG_THRESHOLD = 8;
 /** How far ahead a released drag is projected when choosing the nearest position. */
@@ -36,6 +39,7 @@ export function Panel<Position extends string>({
   children,
 }: PanelProps<Position>): ReactElement {
   const { t } = useTranslation();
+  const bottomPadding = useBottomPadding();
   const restingHeight = heights[position];
   const minHeight = Math.min(...Object.values<number>(heights));
   const maxHeight = Math.max(...Object.values<number>(heights));
@@ -69,6 +73,7 @@ export function Panel<Position extends string>({
     <Animated.View style={[styles.panel, heightStyle]}>
       <View className="flex-1 rounded-t-sheet bg-background pt-page" style={shadows.panel}>
         {children}
+        {isTallest && <ScreenToastOutlet layer="panel" bottomPadding={bottomPadding} />}
       </View>
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} className="absolute top-0 self-center">

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { pointerStyles } from '@/components/ui/styles';
 
 import { Backdrop } from './Backdrop';
+import { ScreenToastOutlet } from './ScreenToastOutlet';
 
 export interface SceneFrame {
   /** The height of the whole screen and of the header at its top. */
@@ -41,6 +42,7 @@ export function SceneScreen({ header, renderScene, renderOverlay }: SceneScreenP
         {header}
       </View>
       {renderOverlay(frame)}
+      <ScreenToastOutlet layer="scene" />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { sizes } from '@/config/theme';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ScreenToastOutlet } from './ScreenToastOutlet';
 import { useBottomPadding } from './useBottomPadding';
 
 const FOOTER_GAP = 10;
@@ -34,7 +35,7 @@ export function Screen({
       <ScreenHeader {...header} />
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_CLEARANCE}
+          bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? sizes.page : bottomPadding + sizes.page }}
@@ -44,17 +45,19 @@ export function Screen({
       ) : (
         <View className="w-full max-w-content flex-1 self-center">{children}</View>
       )}
-      {footer ? (
-        <KeyboardStickyView offset={{ opened: bottomPadding - FOOTER_GAP }}>
-          <View
-            className="bg-background"
-            style={{ paddingTop: FOOTER_GAP, paddingBottom: bottomPadding }}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          >
-            <View className="w-full max-w-content gap-2 self-center px-page">{footer}</View>
-          </View>
-        </KeyboardStickyView>
-      ) : null}
+      <KeyboardStickyView offset={{ opened: bottomPadding - FOOTER_GAP }}>
+        <View className="bg-background" onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+          <ScreenToastOutlet layer="screen" bottomPadding={footer ? 0 : bottomPadding} />
+          {footer ? (
+            <View
+              className="w-full max-w-content gap-2 self-center px-page"
+              style={{ paddingTop: FOOTER_GAP, paddingBottom: bottomPadding }}
+            >
+              {footer}
+            </View>
+          ) : null}
+        </View>
+      </KeyboardStickyView>
     </View>
   );
 }

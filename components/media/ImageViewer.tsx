@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { ToastOutlet } from '@/components/ui/ToastOutlet';
 import { colors } from '@/config/theme';
 import { useFileUri } from '@/hooks/sync';
 
@@ -77,6 +78,7 @@ export function ImageViewer({ fileUrls, initialIndex = 0, title, onClose, onRemo
             )}
           </View>
         )}
+        <ToastOutlet layer="modal" />
         {lastIndex > 0 && (
           <View className="flex-row items-center justify-center gap-5 pt-3">
             <IconButton

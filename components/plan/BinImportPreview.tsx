@@ -1,13 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/layout/Screen';
-import { Button } from '@/components/ui/Button';
+import { FormScreen } from '@/components/layout/FormScreen';
 import { RowGroup } from '@/components/ui/Card';
 import { CheckRow } from '@/components/ui/Checkbox';
 import { DateField } from '@/components/ui/DateField';
 import { ListRow } from '@/components/ui/ListRow';
-import { Footnote } from '@/components/ui/Notice';
+import { Footnote, Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import type { BinGroup } from '@/domain/reminders/binGroups';
 import { capitalizeText, describeDay, formatNearDate } from '@/domain/reminders/labels';
@@ -16,7 +15,7 @@ import { useHomeClock } from '@/hooks/plan/useHomeClock';
 import { useNotificationPermission } from '@/hooks/plan/useNotificationPermission';
 import { useHomeDatabase } from '@/hooks/records';
 import { useAction } from '@/hooks/useAction';
-import { goBack } from '@/hooks/useFormExit';
+import { useFormExit } from '@/hooks/useFormExit';
 import { importBins } from '@/services/reminders/binImport';
 import { showToast } from '@/stores/toastStore';
 
@@ -24,7 +23,14 @@ import { LeadField } from './ScheduleFields';
 
 const PREVIEW_DATE_COUNT = 4;
 
-export function BinImportPreview({ bins, onChooseFile }: { bins: BinGroup[]; onChooseFile: () => void }): ReactElement {
+interface BinImportPreviewProps {
+  bins: BinGroup[];
+  /** Why the file chosen to replace `bins` was refused. */
+  errorMessage: string | null;
+  onChooseFile: () => void;
+}
+
+export function BinImportPreview({ bins, errorMessage, onChooseFile }: BinImportPreviewProps): ReactElement {
   const { t } = useTranslation();
   const database = useHomeDatabase();
   const { today } = useHomeClock();
@@ -35,28 +41,31 @@ export function BinImportPreview({ bins, onChooseFile }: { bins: BinGroup[]; onC
   const chosenBins = bins.filter(({ name }) => !excludedNames.includes(name));
   const chosenDates = chosenBins.flatMap(({ dates }) => dates);
   const previewDates = [...new Set(chosenDates)].sort().slice(0, PREVIEW_DATE_COUNT);
+  const exit = useFormExit(
+    chosenBins.length < bins.length || time !== TYPE_DEFAULTS.bin.time || leadMinutes !== TYPE_DEFAULTS.bin.leadMinutes,
+  );
 
   const save = useAction(() => importBins(database, { bins: chosenBins, time, leadMinutes }), {
     onSuccess({ addedCount, removedCount }) {
       const added = t('plan.import.added', { count: addedCount });
-      goBack();
+      exit.leave();
       showToast({ message: removedCount > 0 ? t('plan.import.withRemoved', { added, count: removedCount }) : added });
       void requestPermission();
     },
   });
 
   return (
-    <Screen
+    <FormScreen
       title={t('plan.import.title')}
-      footer={
-        <Button
-          label={t('plan.import.submit', { count: chosenDates.length })}
-          isDisabled={chosenDates.length === 0}
-          isLoading={save.isPending}
-          onPress={save.run}
-        />
-      }
+      exit={exit}
+      submit={{
+        label: t('plan.import.submit', { count: chosenDates.length }),
+        isDisabled: chosenDates.length === 0,
+        isLoading: save.isPending,
+        onPress: save.run,
+      }}
     >
+      {errorMessage && <Notice tone="danger" message={errorMessage} />}
       <Section title={t('plan.import.bins')} action={{ label: t('plan.import.chooseAnother'), onPress: onChooseFile }}>
         <RowGroup>
           {bins.map(({ name, dates }) => (
@@ -93,6 +102,6 @@ export function BinImportPreview({ bins, onChooseFile }: { bins: BinGroup[]; onC
         </Section>
       )}
       <Footnote icon="information-circle-outline" message={t('plan.import.note')} />
-    </Screen>
+    </FormScreen>
   );
 }

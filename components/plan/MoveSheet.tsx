@@ -2,9 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useSheetGuard } from '@/components/ui/useSheetGuard';
+import { getChangedFields } from '@/domain/changedFields';
 import { describeDayAndTime } from '@/domain/reminders/labels';
 import type { Occurrence } from '@/domain/reminders/occurrences';
 import { isRepeating } from '@/domain/reminders/recurrence';
@@ -13,7 +14,6 @@ import { type LocalDateTime, toInstant, toLocalDateTime } from '@/domain/timeZon
 import { useHomeClock } from '@/hooks/plan/useHomeClock';
 import { useHomeDatabase } from '@/hooks/records';
 import { useAction } from '@/hooks/useAction';
-import { getErrorMessage } from '@/services/errorMessages';
 import { moveOccurrence } from '@/services/reminders/occurrenceActions';
 import { showUndoToast } from '@/stores/toastStore';
 
@@ -25,14 +25,15 @@ interface MoveSheetProps {
   onClose: () => void;
 }
 
-export function MoveSheet({ occurrence, isOpen, onClose }: MoveSheetProps): ReactElement {
+function MoveForm({ occurrence, onClose }: Omit<MoveSheetProps, 'isOpen'>): ReactElement {
   const { t } = useTranslation();
   const database = useHomeDatabase();
   const { today, timeZone } = useHomeClock();
   const [changes, setChanges] = useState<Partial<LocalDateTime>>({});
-  const [errorMessage, setErrorMessage] = useState<string>();
-  const value = { ...toLocalDateTime(occurrence.dueAt, timeZone), ...changes };
+  const storedValue = toLocalDateTime(occurrence.dueAt, timeZone);
+  const value = { ...storedValue, ...changes };
   const dateError = reminderDateSchema.safeParse(value.date).error?.issues[0]?.message;
+  useSheetGuard(Object.keys(getChangedFields(storedValue, value)).length > 0);
 
   const undo = useAction((dueAt: string) => moveOccurrence(database, occurrence, dueAt));
   const move = useAction(
@@ -42,17 +43,11 @@ export function MoveSheet({ occurrence, isOpen, onClose }: MoveSheetProps): Reac
         onClose();
         showUndoToast(t('plan.toast.moved', { date: describeDayAndTime(value, today) }), () => undo.run(previousDueAt));
       },
-      onError: (error) => setErrorMessage(getErrorMessage(error)),
     },
   );
 
-  function resetFields(): void {
-    setChanges({});
-    setErrorMessage(undefined);
-  }
-
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} onClosed={resetFields} title={t('plan.detail.move')}>
+    <>
       {isRepeating(occurrence.reminder) && <Text color="secondary">{t('plan.detail.moveAdvice')}</Text>}
       <DateTimeFields
         value={value}
@@ -60,13 +55,21 @@ export function MoveSheet({ occurrence, isOpen, onClose }: MoveSheetProps): Reac
         onChangeDate={(date) => setChanges({ ...changes, date })}
         onChangeTime={(time) => setChanges({ ...changes, time })}
       />
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
       <Button
         label={t('plan.detail.moveConfirm')}
         isDisabled={dateError !== undefined}
         isLoading={move.isPending}
         onPress={() => move.run({ dueAt: toInstant(value, timeZone), previousDueAt: occurrence.dueAt })}
       />
+    </>
+  );
+}
+
+export function MoveSheet({ occurrence, isOpen, onClose }: MoveSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('plan.detail.move')}>
+      <MoveForm occurrence={occurrence} onClose={onClose} />
     </Sheet>
   );
 }

@@ -14,10 +14,10 @@ import { describeDayAndTime } from '@/domain/reminders/labels';
 import { getFireAt } from '@/domain/reminders/notificationSchedule';
 import {
   getReminderInput,
+  getValuesForType,
   REMINDER_TYPES,
   reminderFormSchema,
   type ReminderFormValues,
-  TYPE_DEFAULTS,
 } from '@/domain/reminders/reminderForm';
 import { useHomeClock } from '@/hooks/plan/useHomeClock';
 import { useNotificationPermission } from '@/hooks/plan/useNotificationPermission';
@@ -73,12 +73,6 @@ export function ReminderForm({ reminderId, ...props }: ReminderFormProps): React
     setValues({ ...values, ...changes }, { shouldValidate: formState.isSubmitted });
   }
 
-  function changeType(type: ReminderFormValues['type']): void {
-    const { time, leadMinutes } = TYPE_DEFAULTS[values.type];
-    const hasDefaultTiming = !reminderId && values.time === time && values.leadMinutes === leadMinutes;
-    changeValues({ type, ...(hasDefaultTiming && TYPE_DEFAULTS[type]) });
-  }
-
   const isDateValid = reminderFormSchema.shape.date.safeParse(values.date).success;
   const hasFireTimePassed = isDateValid && getFireAt(getReminderInput(values, timeZone)) <= openedAt;
 
@@ -107,7 +101,7 @@ export function ReminderForm({ reminderId, ...props }: ReminderFormProps): React
           icon: REMINDER_APPEARANCE[type].icon,
         }))}
         value={values.type}
-        onChange={changeType}
+        onChange={(type) => changeValues(reminderId ? { type } : getValuesForType(values, type))}
       />
       <DateTimeFields
         value={values}

@@ -16,6 +16,7 @@ import { colors, durationsMs, sizes } from '@/config/theme';
 
 import { Confirmation } from './Confirmation';
 import { Text } from './Text';
+import { ToastOutlet } from './ToastOutlet';
 import { SheetGuardContext } from './useSheetGuard';
 import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
@@ -105,6 +106,7 @@ export function Sheet({ isOpen, onClose, onClosed, title, children }: SheetProps
         <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
         <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + sizes.page }]}>
           <Pressable role="button" aria-label={t('common.close')} onPress={requestClose} className="absolute inset-0" />
+          {isOpen && <ToastOutlet layer="modal" />}
           <Animated.View style={[styles.panel, panelStyle]}>
             <View className="shrink rounded-t-sheet bg-background">
               <GestureDetector gesture={dragGesture}>

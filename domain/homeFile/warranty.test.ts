@@ -1,4 +1,4 @@
-import { getWarrantyReminderDate, getWarrantyStatus } from './warranty';
+import { getWarrantyReminderDueAt, getWarrantyStatus } from './warranty';
 
 it.each([
   [null, { kind: 'unknown' }],
@@ -10,6 +10,16 @@ it.each([
   expect(getWarrantyStatus(warrantyEnd, '2027-03-10')).toEqual(expectedStatus);
 });
 
-it('dates the reminder 30 days before the end, across a leap day', () => {
-  expect(getWarrantyReminderDate('2028-03-15')).toBe('2028-02-14');
+it.each([
+  ['2028-01-01T12:00:00.000Z', '2028-02-14T09:00:00.000Z'],
+  ['2028-02-14T08:59:00.000Z', '2028-02-14T09:00:00.000Z'],
+  ['2028-02-14T09:00:00.000Z', '2028-03-01T09:00:00.000Z'],
+  ['2028-03-02T12:00:00.000Z', '2028-03-08T09:00:00.000Z'],
+  ['2028-03-10T12:00:00.000Z', '2028-03-14T09:00:00.000Z'],
+  ['2028-03-14T12:00:00.000Z', '2028-03-15T09:00:00.000Z'],
+  ['2028-03-15T12:20:00.000Z', '2028-03-15T13:20:00.000Z'],
+  ['2028-03-15T23:30:00.000Z', null],
+  ['2028-03-16T08:00:00.000Z', null],
+])('at %s, a warranty that ends on 15 March 2028 gets a reminder due at %s', (now, expectedDueAt) => {
+  expect(getWarrantyReminderDueAt('2028-03-15', new Date(now), 'Europe/London')).toBe(expectedDueAt);
 });

@@ -1,7 +1,10 @@
 import { countDaysBetween } from '@/domain/dates';
-import { shiftDate } from '@/domain/timeZones';
+import { shiftDate, toInstant, toLocalDateTime } from '@/domain/timeZones';
 
-export const WARRANTY_REMINDER_LEAD_DAYS = 30;
+const ENDING_SOON_DAY_COUNT = 30;
+const REMINDER_LEAD_DAY_COUNTS = [ENDING_SOON_DAY_COUNT, 14, 7, 1, 0];
+const REMINDER_TIME = '09:00';
+const MS_PER_HOUR = 3_600_000;
 
 export type WarrantyStatus =
   { kind: 'unknown' | 'expired' } | { kind: 'covered' | 'endingSoon'; remainingDayCount: number };
@@ -11,11 +14,20 @@ export function getWarrantyStatus(warrantyEnd: string | null, today: string): Wa
   if (warrantyEnd === null) return { kind: 'unknown' };
   const remainingDayCount = countDaysBetween(today, warrantyEnd);
   if (remainingDayCount < 0) return { kind: 'expired' };
-  return { kind: remainingDayCount <= WARRANTY_REMINDER_LEAD_DAYS ? 'endingSoon' : 'covered', remainingDayCount };
+  return { kind: remainingDayCount <= ENDING_SOON_DAY_COUNT ? 'endingSoon' : 'covered', remainingDayCount };
 }
 
-export function getWarrantyReminderDate(warrantyEnd: string): string {
-  return shiftDate(warrantyEnd, { days: -WARRANTY_REMINDER_LEAD_DAYS });
+/**
+ * The earliest 09:00 of `REMINDER_LEAD_DAY_COUNTS` that is after `now`, since a past time would never notify.
+ * Later on the last day it is an hour after `now`. Null when the warranty ends before that.
+ */
+export function getWarrantyReminderDueAt(warrantyEnd: string, now: Date, timeZone: string): string | null {
+  const dueAt = REMINDER_LEAD_DAY_COUNTS.map((dayCount) =>
+    toInstant({ date: shiftDate(warrantyEnd, { days: -dayCount }), time: REMINDER_TIME }, timeZone),
+  ).find((candidate) => new Date(candidate) > now);
+  if (dueAt) return dueAt;
+  const inOneHour = new Date(now.getTime() + MS_PER_HOUR);
+  return toLocalDateTime(inOneHour, timeZone).date === warrantyEnd ? inOneHour.toISOString() : null;
 }
 
 export function getRemainingFraction(purchaseDate: string, warrantyEnd: string, remainingDayCount: number): number {

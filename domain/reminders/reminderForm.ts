@@ -14,10 +14,10 @@ export const LEAD_MINUTE_CHOICES = [0, 15, 30, 60, 120, 12 * 60, 24 * 60, 2 * 24
 
 /** What a new reminder of each type starts with. A bin notifies the evening before its collection. */
 export const TYPE_DEFAULTS = {
-  bin: { time: '07:00', leadMinutes: 12 * 60 },
-  maintenance: { time: '10:00', leadMinutes: 0 },
-  appointment: { time: '09:00', leadMinutes: 60 },
-  other: { time: '09:00', leadMinutes: 0 },
+  bin: { time: '07:00', leadMinutes: 12 * 60, repeat: 'weekly' },
+  maintenance: { time: '10:00', leadMinutes: 0, repeat: 'none' },
+  appointment: { time: '09:00', leadMinutes: 60, repeat: 'none' },
+  other: { time: '09:00', leadMinutes: 0, repeat: 'none' },
 } as const;
 
 export const reminderDateSchema = z.iso.date(t('plan.form.dateInvalid')).startsWith('20', t('plan.form.dateInvalid'));
@@ -55,10 +55,18 @@ export function getNewReminderValues(
     title: '',
     type,
     date: reminderDateSchema.safeParse(params.date).data ?? shiftDate(today, { days: 1 }),
-    repeat: 'none',
     repeatInterval: 1,
     roomId: z.uuid().safeParse(params.roomId).data ?? null,
     ...TYPE_DEFAULTS[type],
     ...starterFields,
   };
+}
+
+/** Changes a new reminder's type. Its timing and its repeat rule each follow the type until the resident changes them. */
+export function getValuesForType(values: ReminderFormValues, type: ReminderFormValues['type']): ReminderFormValues {
+  const previousDefaults = TYPE_DEFAULTS[values.type];
+  const { repeat, ...timing } = TYPE_DEFAULTS[type];
+  const hasDefaultTiming = values.time === previousDefaults.time && values.leadMinutes === previousDefaults.leadMinutes;
+  const hasDefaultRepeat = values.repeat === previousDefaults.repeat && values.repeatInterval === 1;
+  return { ...values, type, ...(hasDefaultTiming && timing), ...(hasDefaultRepeat && { repeat }) };
 }

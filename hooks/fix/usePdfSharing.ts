@@ -7,11 +7,13 @@ import { useHomeSession } from '@/hooks/useHomeSession';
 import { sharePayloadAsPdf } from '@/services/fix/sharePdf';
 import { showToast } from '@/stores/toastStore';
 
-export function usePdfSharing(): Action<FixPayload> {
+/** `onShareSheetClosed` also runs after a cancellation: the share sheet does not report whether anything was sent. */
+export function usePdfSharing(onShareSheetClosed: (payload: FixPayload) => void): Action<FixPayload> {
   const { t } = useTranslation();
   const { files } = useHomeSession().services;
   const { imageConverter, fileSharer } = useAdapters();
   return useAction((payload: FixPayload) => sharePayloadAsPdf({ files, imageConverter, fileSharer }, payload), {
+    onSuccess: (_result, payload) => onShareSheetClosed(payload),
     onError: () => showToast({ message: t('fix.pdf.failed'), isError: true }),
   });
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useNotificationPermission } from '@/hooks/plan/useNotificationPermission';
 import { useAction, type Action } from '@/hooks/useAction';
 import { useHomeSession } from '@/hooks/useHomeSession';
 import { getFixErrorMessage } from '@/services/fix/errorMessages';
@@ -9,9 +10,12 @@ import { showToast } from '@/stores/toastStore';
 export function useStatusChange(id: string): Action<StatusChange> {
   const { t } = useTranslation();
   const { fixRequests } = useHomeSession().services;
+  const { requestPermission } = useNotificationPermission();
   return useAction((change: StatusChange) => fixRequests.changeStatus(id, change), {
     onSuccess(_result, { status }) {
-      if (status === 'scheduled') showToast({ message: t('fix.schedule.done') });
+      if (status !== 'scheduled') return;
+      showToast({ message: t('fix.schedule.done') });
+      void requestPermission();
     },
     onError: (error) => showToast({ message: getFixErrorMessage(error), isError: true }),
   });

@@ -14,6 +14,7 @@ const ACCEPTED_MIME_TYPES = ['*/*'];
 const MAX_DETAIL_LENGTH = 80;
 
 interface BinCalendarFile {
+  /** From the last file that had any. A refused file leaves them, and the choices made for them. */
   bins: BinGroup[];
   errorMessage: string | null;
   isReading: boolean;
@@ -28,19 +29,18 @@ function describeError(error: Error): string {
 export function useBinCalendarFile(): BinCalendarFile {
   const { filePicker } = useAdapters();
   const { timeZone } = useHome();
-  const [result, setResult] = useState<Pick<BinCalendarFile, 'bins' | 'errorMessage'>>({
-    bins: [],
-    errorMessage: null,
-  });
+  const [bins, setBins] = useState<BinGroup[]>([]);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   const { run: chooseFile, isPending: isReading } = useAction(
     async () => {
       const file = await filePicker.pickDocument(ACCEPTED_MIME_TYPES);
       if (!file) return;
-      const bins = await readBinCalendar(filePicker, file, { timeZone, now: new Date() });
-      setResult({ bins, errorMessage: bins.length > 0 ? null : t('plan.import.errors.empty') });
+      const fileBins = await readBinCalendar(filePicker, file, { timeZone, now: new Date() });
+      if (fileBins.length > 0) setBins(fileBins);
+      setErrorMessage(fileBins.length > 0 ? null : t('plan.import.errors.empty'));
     },
-    { onError: (error) => setResult({ bins: [], errorMessage: describeError(error) }) },
+    { onError: (error) => setErrorMessage(describeError(error)) },
   );
-  return { ...result, isReading, chooseFile };
+  return { bins, errorMessage, isReading, chooseFile };
 }

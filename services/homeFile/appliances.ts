@@ -1,13 +1,11 @@
 import type { HomeDatabase, HomeStores } from '@/db/homeDatabase';
 import { formatCalendarDate } from '@/domain/dates';
-import { getWarrantyReminderDate } from '@/domain/homeFile/warranty';
+import { getWarrantyReminderDueAt } from '@/domain/homeFile/warranty';
 import { shortenText } from '@/domain/shortenText';
-import { toInstant, toLocalDateTime } from '@/domain/timeZones';
 import { t } from '@/i18n';
 import { type OneOffReminderInput, setDerivedReminder } from '@/services/reminders/derivedReminder';
 import type { Appliance, RecordFields } from '@/types/records';
 
-const REMINDER_TIME = '09:00';
 /** Leaves enough of a title's 200 characters for the rest of the reminder's title. */
 const MAX_NAME_LENGTH_IN_REMINDER = 80;
 
@@ -22,14 +20,17 @@ function createReminderInput(
   timeZone: string,
   now: Date,
 ): OneOffReminderInput | null {
-  if (warrantyEnd === null || warrantyEnd < toLocalDateTime(now, timeZone).date) return null;
+  if (warrantyEnd === null) return null;
+  const dueAt = getWarrantyReminderDueAt(warrantyEnd, now, timeZone);
+  if (dueAt === null) return null;
   return {
     title: t('homeFile.warranty.reminderTitle', {
       name: shortenText(name, MAX_NAME_LENGTH_IN_REMINDER),
       date: formatCalendarDate(warrantyEnd),
     }),
     type: 'other',
-    dueAt: toInstant({ date: getWarrantyReminderDate(warrantyEnd), time: REMINDER_TIME }, timeZone),
+    dueAt,
+    sourceDate: warrantyEnd,
     leadMinutes: 0,
     roomId,
   };

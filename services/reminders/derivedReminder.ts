@@ -4,11 +4,15 @@ import { createFirstInstanceFields, type ReminderInput } from '@/domain/reminder
 
 import { listOpenInSeries } from './queries';
 
-export type OneOffReminderInput = Omit<ReminderInput, 'repeat' | 'repeatInterval'>;
+export interface OneOffReminderInput extends Omit<ReminderInput, 'repeat' | 'repeatInterval'> {
+  /** The date that `dueAt` was computed from, if it is not `dueAt` itself. */
+  sourceDate?: string;
+}
 
 /**
  * Keeps one one-off reminder for `sourceKey`, such as `warranty:<appliance id>`; null removes it.
- * A reminder that the resident has edited, completed or deleted stays so, and a new `dueAt` gets a new one.
+ * A reminder that the resident has edited, completed or deleted stays so, and a new source date gets a new one.
+ * For the same source date, an existing reminder keeps its `dueAt`.
  */
 export async function setDerivedReminder(
   stores: HomeStores,
@@ -17,13 +21,18 @@ export async function setDerivedReminder(
 ): Promise<void> {
   const repository = stores.repositories.reminder;
   const seriesId = createDerivedId(stores.homeId, sourceKey);
-  const id = createDerivedId(stores.homeId, `${sourceKey}:${input?.dueAt}`);
+  const id = createDerivedId(stores.homeId, `${sourceKey}:${input?.sourceDate ?? input?.dueAt}`);
   const outdated = (await listOpenInSeries(stores, seriesId)).filter((reminder) => reminder.id !== id);
   await repository.removeMany(
     outdated.map((reminder) => reminder.id),
     { isDerived: true },
   );
   if (!input) return;
-  const fields = createFirstInstanceFields({ ...input, repeat: 'none', repeatInterval: 1 }, seriesId);
+  const { title, type, leadMinutes, roomId } = input;
+  const dueAt = (await repository.get(id))?.dueAt ?? input.dueAt;
+  const fields = createFirstInstanceFields(
+    { title, type, dueAt, leadMinutes, roomId, repeat: 'none', repeatInterval: 1 },
+    seriesId,
+  );
   await repository.create(fields, { id, isDerived: true });
 }

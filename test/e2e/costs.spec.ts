@@ -1,4 +1,4 @@
-import { createAccount, fillField, getButton, pressButton, waitForHome } from './support/actions';
+import { createAccount, fillField, getButton, pressButton, startDemo, waitForHome } from './support/actions';
 import { addCost, chooseOption, openFromMore } from './support/costActions';
 import { expect, test } from './support/fixtures';
 
@@ -33,6 +33,16 @@ test('a typical amount can be saved, edited, deleted and restored', async ({ pag
   await expect(page.getByText('What does your home cost?')).toBeVisible();
   await pressButton(page, 'Undo');
   await expect(getButton(page, /^Energy/)).toContainText('£100.10');
+});
+
+test('leaving the cost form with a typed amount asks first', async ({ page }) => {
+  await startDemo(page);
+  await openFromMore(page, 'Costs');
+  await pressButton(page, 'Add a cost');
+  await fillField(page, 'Amount', '42');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Keep editing');
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toHaveValue('42');
 });
 
 test('a scheme that may fit leads to the missing field, and then matches', async ({ page, server }) => {

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { addRoom, createAccount, getButton, openTab, pressButton, startDemo } from './support/actions';
+import { addRoom, createAccount, getButton, openTab, pressBackdrop, pressButton, startDemo } from './support/actions';
 import {
   attachPhoto,
   chooseRecipient,
@@ -111,6 +111,41 @@ test('the PDF holds only the ticked room, and markup in the description stays te
   const source = await readFile(await (await download).path(), 'utf8');
   expect(source).toMatch(/&lt;script&gt;throw 1.*src="data:image\/jpeg.*Utility/s);
   expect(source.replace(/base64,[^"]*/g, '')).not.toMatch(/<script|Study|Kitchen|Elm Road|example\.com/);
+});
+
+test('after sharing a PDF the app says what follows, and Done keeps the draft', async ({ page }) => {
+  await startDemo(page);
+  await openFixList(page);
+  await describeProblem(page, 'Study', 'The window sticks');
+  await chooseRecipient(page, 'Someone I know');
+  await pressButton(page, 'Share PDF · no rooms');
+  await expect(page.getByText('PDF made. Check the app you chose')).toBeVisible();
+  await pressButton(page, 'Done');
+  await expect(getButton(page, /The window sticks/)).toContainText('Draft');
+});
+
+test('a failed scheduling is shown above the sheet, which keeps and guards the time', async ({ page, server }) => {
+  const company = await createCompany(server, 'Lock Joiners');
+  await createAccount(page, server);
+  await openFixList(page);
+  await describeProblem(page, 'Outside/whole home', 'The gate sags.');
+  await chooseRecipient(page, company.name);
+  await pressButton(page, /^Send request/);
+  await pressButton(page, 'Allow replies and send');
+  await expectStatus(page, 'Sent');
+  const [{ id }] = await company.listRequests();
+  await company.callApi(`/company/fix-requests/${id}/replies`, { body: 'When suits you?' });
+  await emitPush(page);
+
+  await pressButton(page, 'Enter a date');
+  const sheet = page.getByRole('dialog');
+  await sheet.getByLabel('Time', { exact: true }).fill('14:30');
+  await page.route(`${server.baseUrl}/fix-requests/**`, (route) => route.abort());
+  await pressButton(page, 'Add to Plan');
+  await expect(sheet.getByRole('alert')).toBeInViewport();
+  await pressBackdrop(page);
+  await pressButton(page, 'Keep editing');
+  await expect(sheet.getByLabel('Time', { exact: true })).toHaveValue('14:30');
 });
 
 test('in the demo a sample company replies, and the entered date reaches Plan', async ({ page }) => {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createAccount, fillField, getButton, openTab, pressButton, startDemo } from './support/actions';
+import { createAccount, fillField, getButton, openTab, pressBackdrop, pressButton, startDemo } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { CALENDAR, chooseCalendar, denyNotifications, setClockToTuesday } from './support/planActions';
 
@@ -30,7 +30,7 @@ test("7. Weekly bin reminder: marked done, a new reminder appears 7 days later i
   await pressButton(page, 'Add reminder');
   await fillField(page, 'Title', 'Blue bin');
   await page.getByLabel('Date', { exact: true }).fill('2027-01-15');
-  await page.getByRole('radio', { name: 'Weekly' }).click();
+  await expect(page.getByRole('radio', { name: 'Weekly' })).toBeChecked();
   await pressButton(page, 'Save reminder');
 
   await getCheckbox(page, 'Blue bin').click();
@@ -66,6 +66,38 @@ test('moving a later occurrence leaves the following ones', async ({ page }) => 
   await pressButton(page, 'Move');
   await expect(page.getByText('Saturday 23 January, 07:00')).toBeVisible();
   await expect(page.getByText('Wednesday 27 January')).toBeVisible();
+});
+
+test('dismissing the Move sheet with a changed date asks first, and keeps the date', async ({ page }) => {
+  await openDemoPlan(page);
+  await page.getByRole('button', { name: 'Recycling bin 07:00' }).click();
+  await pressButton(page, 'Move this date');
+  await page.getByLabel('Date', { exact: true }).fill('2027-01-23');
+  await pressBackdrop(page);
+  await pressButton(page, 'Keep editing');
+  await expect(page.getByLabel('Date', { exact: true })).toHaveValue('2027-01-23');
+});
+
+test('the Move sheet reopens with the stored date after Discard', async ({ page }) => {
+  await openDemoPlan(page);
+  await page.getByRole('button', { name: 'Recycling bin 07:00' }).click();
+  await pressButton(page, 'Move this date');
+  await page.getByLabel('Date', { exact: true }).fill('2027-01-23');
+  await pressBackdrop(page);
+  await pressButton(page, 'Discard');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await pressButton(page, 'Move this date');
+  await expect(page.getByLabel('Date', { exact: true })).toHaveValue('2027-01-13');
+});
+
+test('a toast does not cover the end of the list', async ({ page }) => {
+  await openDemoPlan(page);
+  await getCheckbox(page, 'Recycling bin').click();
+  const toast = await page.getByRole('status').filter({ hasText: 'Undo' }).boundingBox();
+  const lastRow = getButton(page, /^\W*Import bin calendar/);
+  await lastRow.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+  const row = await lastRow.boundingBox();
+  expect(row.y + row.height).toBeLessThanOrEqual(toast.y);
 });
 
 test('a new interval changes the later dates', async ({ page }) => {
@@ -106,6 +138,15 @@ test('only the chosen bins are imported, and only once', async ({ page }) => {
   }
   await expect(getCheckbox(page, 'Paper')).toHaveCount(1);
   await expect(getCheckbox(page, 'Glass')).toHaveCount(0);
+});
+
+test('leaving the bin preview with changed choices asks first', async ({ page }) => {
+  await openDemoPlan(page);
+  await chooseCalendar(page, CALENDAR);
+  await page.getByRole('checkbox', { name: 'Glass' }).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Keep editing');
+  await expect(page.getByRole('checkbox', { name: 'Glass' })).not.toBeChecked();
 });
 
 test('a file that is not a calendar is refused with its cause', async ({ page }) => {

@@ -11,7 +11,7 @@ import { useBinCalendarFile } from '@/hooks/plan/useBinCalendarFile';
 export default function ImportBinCalendarScreen(): ReactElement {
   const { t } = useTranslation();
   const { bins, errorMessage, isReading, chooseFile } = useBinCalendarFile();
-  if (bins.length > 0) return <BinImportPreview bins={bins} onChooseFile={chooseFile} />;
+  if (bins.length > 0) return <BinImportPreview bins={bins} errorMessage={errorMessage} onChooseFile={chooseFile} />;
 
   return (
     <Screen

@@ -5,30 +5,32 @@ import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useSheetAction } from '@/components/ui/useSheetAction';
+import { useSheetGuard } from '@/components/ui/useSheetGuard';
 import { isPlausibleAppointmentDate } from '@/domain/fix/proposal';
 import { shiftDate, toInstant, toLocalDateTime } from '@/domain/timeZones';
+import { useStatusChange } from '@/hooks/fix/useStatusChange';
 import { useHome } from '@/hooks/useHome';
 
 const DEFAULT_TIME = '09:00';
 
 interface ScheduleSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
+  requestId: string;
   message: string;
-  onSchedule: (scheduledAt: string) => void;
 }
 
-export function ScheduleSheet({ message, onSchedule, ...sheet }: ScheduleSheetProps): ReactElement {
+function ScheduleForm({ requestId }: { requestId: string }): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useHome();
   const today = toLocalDateTime(new Date(), timeZone).date;
-  const [date, setDate] = useState(shiftDate(today, { days: 1 }));
+  const [initialDate] = useState(() => shiftDate(today, { days: 1 }));
+  const [date, setDate] = useState(initialDate);
   const [time, setTime] = useState(DEFAULT_TIME);
-  const { closeThen, runPendingAction } = useSheetAction(sheet.onClose);
+  const { run, isPending } = useStatusChange(requestId);
   const isValid = isPlausibleAppointmentDate(date, today);
+  useSheetGuard(date !== initialDate || time !== DEFAULT_TIME);
 
   return (
-    <Sheet {...sheet} title={t('fix.schedule.title')} onClosed={runPendingAction}>
-      <Text color="secondary">{message}</Text>
+    <>
       <DateField
         label={t('fix.schedule.date')}
         value={date}
@@ -39,8 +41,20 @@ export function ScheduleSheet({ message, onSchedule, ...sheet }: ScheduleSheetPr
       <Button
         label={t('fix.schedule.confirm')}
         isDisabled={!isValid}
-        onPress={() => closeThen(() => onSchedule(toInstant({ date, time }, timeZone)))}
+        isLoading={isPending}
+        onPress={() => run({ status: 'scheduled', scheduledAt: toInstant({ date, time }, timeZone) })}
       />
+    </>
+  );
+}
+
+/** The parent closes the sheet once the request is scheduled, so a failure keeps the entered date. */
+export function ScheduleSheet({ requestId, message, ...sheet }: ScheduleSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet {...sheet} title={t('fix.schedule.title')}>
+      <Text color="secondary">{message}</Text>
+      <ScheduleForm requestId={requestId} />
     </Sheet>
   );
 }

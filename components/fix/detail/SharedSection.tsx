@@ -16,6 +16,7 @@ import type { CompanyAccess } from '@/hooks/fix/useCompanyAccess';
 import { usePdfSharing } from '@/hooks/fix/usePdfSharing';
 import { useHomeDatabase } from '@/hooks/records';
 import { useAction } from '@/hooks/useAction';
+import { showToast } from '@/stores/toastStore';
 import type { FixRequest } from '@/types/records';
 
 interface SharedSectionProps {
@@ -29,7 +30,7 @@ export function SharedSection({ request, payload, companyName, access }: SharedS
   const { t } = useTranslation();
   const { repositories } = useHomeDatabase();
   const [isPayloadOpen, setIsPayloadOpen] = useState(false);
-  const pdfSharing = usePdfSharing();
+  const pdfSharing = usePdfSharing(() => showToast({ message: t('fix.pdf.made') }));
   const copy = useAction(() => repositories.fixRequest.create(copyToDraft(request, new Date())), {
     onSuccess: (draft) => router.push(`/fix/new?draftId=${draft.id}`),
   });

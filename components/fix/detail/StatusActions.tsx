@@ -19,13 +19,15 @@ interface StatusActionsProps {
   proposedDate: Date | null;
 }
 
-function SchedulingActions({ request, companyName, hasAccess, proposedDate }: StatusActionsProps): ReactElement {
+function SchedulingActions({
+  request,
+  proposedDate,
+  onEnterDate,
+}: StatusActionsProps & { onEnterDate: () => void }): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useHome();
   const isOnline = useIsOnline();
   const { run, isPending } = useStatusChange(request.id);
-  const [isEnteringDate, setIsEnteringDate] = useState(false);
-  const scheduleRequest = (scheduledAt: string): void => run({ status: 'scheduled', scheduledAt });
 
   return (
     <>
@@ -34,7 +36,7 @@ function SchedulingActions({ request, companyName, hasAccess, proposedDate }: St
           label={t('fix.schedule.accept', { date: formatAppointment(proposedDate, timeZone) })}
           isDisabled={!isOnline}
           isLoading={isPending}
-          onPress={() => scheduleRequest(proposedDate.toISOString())}
+          onPress={() => run({ status: 'scheduled', scheduledAt: proposedDate.toISOString() })}
         />
       )}
       <Button
@@ -42,14 +44,7 @@ function SchedulingActions({ request, companyName, hasAccess, proposedDate }: St
         isCompact={proposedDate !== null}
         label={t(proposedDate ? 'fix.schedule.chooseOther' : 'fix.schedule.choose')}
         isDisabled={!isOnline}
-        isLoading={isPending && !proposedDate}
-        onPress={() => setIsEnteringDate(true)}
-      />
-      <ScheduleSheet
-        isOpen={isEnteringDate}
-        onClose={() => setIsEnteringDate(false)}
-        message={hasAccess ? t('fix.schedule.message', { company: companyName }) : t('fix.schedule.privateMessage')}
-        onSchedule={scheduleRequest}
+        onPress={onEnterDate}
       />
     </>
   );
@@ -88,11 +83,24 @@ function FinishingAction({ request, companyName }: StatusActionsProps): ReactEle
 /** The next step of a request that is not finished. */
 export function StatusActions(props: StatusActionsProps): ReactElement {
   const { t } = useTranslation();
+  const { request, companyName, hasAccess } = props;
   const isOnline = useIsOnline();
+  const [isEnteringDate, setIsEnteringDate] = useState(false);
+  const isAnswered = request.status === 'answered';
   return (
     <>
       {!isOnline && <Notice icon="cloud-offline-outline" message={t('fix.detail.offline')} />}
-      {props.request.status === 'answered' ? <SchedulingActions {...props} /> : <FinishingAction {...props} />}
+      {isAnswered ? (
+        <SchedulingActions {...props} onEnterDate={() => setIsEnteringDate(true)} />
+      ) : (
+        <FinishingAction {...props} />
+      )}
+      <ScheduleSheet
+        isOpen={isEnteringDate && isAnswered}
+        onClose={() => setIsEnteringDate(false)}
+        requestId={request.id}
+        message={hasAccess ? t('fix.schedule.message', { company: companyName }) : t('fix.schedule.privateMessage')}
+      />
     </>
   );
 }

@@ -49,7 +49,7 @@ export function DraftEditor({ draft }: { draft: FixRequest }): ReactElement {
           onChooseOwnContact={setHasChosenOwnContact}
         />
       )}
-      {navigation.step === 'sharing' && <SharingStep {...stepProps} />}
+      {navigation.step === 'sharing' && <SharingStep {...stepProps} onDone={navigation.leave} />}
       <Sheet isOpen={isClosing} onClose={closeSheet} onClosed={runPendingAction} title={t('fix.draft.closeTitle')}>
         <Text color="secondary" className="mb-1">
           {t('fix.draft.closeMessage')}

@@ -4,7 +4,6 @@ import { ActivityIndicator } from 'react-native';
 
 import { PayloadSheet } from '@/components/fix/PayloadSheet';
 import { BlockSheet } from '@/components/inbox/BlockSheet';
-import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -18,23 +17,30 @@ import { useRequestSending } from '@/hooks/fix/useRequestSending';
 import { useAllowedCompanyIds } from '@/hooks/inbox/useAllowedCompanyIds';
 import { useCompanyLookup } from '@/hooks/inbox/useCompanies';
 import { useSenderControl } from '@/hooks/inbox/useSenderControl';
+import { showToast } from '@/stores/toastStore';
 
+import { PdfButton } from './PdfButton';
 import { RoomChecklist } from './RoomChecklist';
 import { SendButton } from './SendButton';
 import { StepScreen, type StepProps } from './StepScreen';
 
+interface SharingStepProps extends Omit<StepProps, 'onContinue'> {
+  /** Leaves the form and keeps the draft. */
+  onDone: () => void;
+}
+
 /** Without a company in the draft, the main action shares the PDF. */
-export function SharingStep({ draft, onChange, exits }: Omit<StepProps, 'onContinue'>): ReactElement {
+export function SharingStep({ draft, onChange, exits, onDone }: SharingStepProps): ReactElement {
   const { t } = useTranslation();
   const getCompany = useCompanyLookup();
   const allowedCompanyIds = useAllowedCompanyIds();
   const senderControl = useSenderControl();
   const sending = useRequestSending(draft.id);
-  const pdfSharing = usePdfSharing();
   const sources = usePayloadSources();
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
 
   const company = draft.companyId === null ? null : getCompany(draft.companyId);
+  const pdfSharing = usePdfSharing(() => showToast({ message: t('fix.pdf.madeForDraft', { company: company?.name }) }));
   const isReplyAllowed = company !== null && allowedCompanyIds.has(company.id);
   const payload = sources && buildFixPayload(draft, sources);
   const message = company ? t('fix.sharing.message', { company: company.name }) : t('fix.sharing.pdfMessage');
@@ -54,12 +60,7 @@ export function SharingStep({ draft, onChange, exits }: Omit<StepProps, 'onConti
   const footer = company ? (
     <SendButton company={company} payload={payload} isReplyAllowed={isReplyAllowed} sending={sending} />
   ) : (
-    <Button
-      icon="share-outline"
-      label={t('fix.sharing.sharePdf', { count: payload.rooms.length })}
-      isLoading={pdfSharing.isPending}
-      onPress={() => pdfSharing.run(payload)}
-    />
+    <PdfButton payload={payload} onDone={onDone} />
   );
 
   return (

@@ -14,6 +14,14 @@ export async function pressButton(page: Page, name: string | RegExp) {
   await getButton(page, name).click();
 }
 
+/** Presses the backdrop of the open sheet, at a point that the sheet does not cover. */
+export async function pressBackdrop(page: Page) {
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Close', exact: true })
+    .click({ position: { x: 5, y: 5 } });
+}
+
 export async function fillField(page: Page, label: string, text: string) {
   await page.getByRole('textbox', { name: label, exact: true }).fill(text);
 }
