@@ -9,12 +9,14 @@ import { Footnote } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { getCornerDistance, resizeOpening, stepOpening, type OpeningSize } from '@/domain/arrange/openingEdits';
 import { formatLength } from '@/domain/numbers';
+import type { OpeningKind } from '@/domain/rooms/openings';
 import type { ArrangeActions } from '@/hooks/arrange/useArrangeActions';
 import type { Opening, Room } from '@/types/records';
 
 import { ControlGroup } from './ControlGroup';
 
-const KINDS = ['window', 'door'] as const;
+const ADDABLE_KINDS = ['window', 'door'] as const;
+const KINDS = [...ADDABLE_KINDS, 'passage'] as const;
 
 interface OpeningControlsProps {
   room: Room;
@@ -89,7 +91,7 @@ function OpeningFields({
 export function OpeningControls({ room, opening, actions, onSelect }: OpeningControlsProps): ReactElement {
   const { t } = useTranslation();
 
-  async function addOpening(kind: Opening['kind']): Promise<void> {
+  async function addOpening(kind: OpeningKind): Promise<void> {
     const openingId = await actions.addOpening(room.id, kind);
     if (openingId) onSelect(openingId);
   }
@@ -118,7 +120,7 @@ export function OpeningControls({ room, opening, actions, onSelect }: OpeningCon
         <Footnote icon="information-circle-outline" message={t('arrange.noOpenings', { name: room.name })} />
       )}
       <View className="flex-row flex-wrap items-center gap-2">
-        {KINDS.map((kind) => (
+        {ADDABLE_KINDS.map((kind) => (
           <View key={kind} className="grow">
             <Button
               isCompact

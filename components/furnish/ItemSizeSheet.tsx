@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { FormTextField } from '@/components/ui/TextField';
+import { useSheetGuard } from '@/components/ui/useSheetGuard';
 import type { ItemSize } from '@/domain/furniture/freeSpace';
 import { getFurnitureName } from '@/domain/furniture/names';
 import { itemSizeSchema } from '@/domain/furniture/sizeForm';
@@ -25,10 +26,11 @@ interface ItemSizeSheetProps {
 
 function ItemSizeForm({ request, onClose }: Omit<ItemSizeSheetProps, 'isOpen'>): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(itemSizeSchema),
     defaultValues: { widthM: formatMetres(request.widthM), depthM: formatMetres(request.depthM) },
   });
+  useSheetGuard(formState.isDirty);
   const submitSize = handleSubmit((size) => {
     onClose();
     request.onSubmit(size);

@@ -8,6 +8,7 @@ import { ChoiceField } from '@/components/ui/ChoiceField';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { FormTextField } from '@/components/ui/TextField';
+import { useSheetGuard } from '@/components/ui/useSheetGuard';
 import { getChangedFields } from '@/domain/changedFields';
 import { formatAmountInput, getCurrencySymbol } from '@/domain/money';
 import { GUIDE_CURRENCY } from '@/domain/renovation/costs';
@@ -38,6 +39,7 @@ function IdeaForm({ idea, onSaved }: { idea: IdeaDraft; onSaved: () => void }): 
       status: idea.status,
     },
   });
+  useSheetGuard(formState.isDirty);
   const currency = useController({ control, name: 'currency' }).field;
   const status = useController({ control, name: 'status' }).field;
 

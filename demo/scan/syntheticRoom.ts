@@ -28,6 +28,10 @@ export function createDoor(segment: Segment): CapturedOpening {
   return { ...segment, kind: 'door', heightM: 2.05, sillHeightM: 0 };
 }
 
+export function createPassage(segment: Segment): CapturedOpening {
+  return { ...createDoor(segment), kind: 'passage' };
+}
+
 export function createObject(
   category: string,
   [x, y, rotationDeg]: [number, number, number],
@@ -80,7 +84,7 @@ export function encodeRoomPlan(capture: RoomCapture, placement = SESSION_PLACEME
     })),
     windows: encodeOpenings('window'),
     doors: encodeOpenings('door'),
-    openings: capture.passages.map((passage) => encodeSurface(passage, 2)),
+    openings: capture.passages.map((passage) => encodeSurface(passage, passage.heightM, passage.sillHeightM)),
     floors: capture.outline ? [floor] : [],
     objects: capture.objects.map((object) => ({
       category: { [object.category]: {} },

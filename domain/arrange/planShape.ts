@@ -22,8 +22,8 @@ import type { Opening } from '@/types/records';
 import { findTwinOpening, type RoomWithOpenings } from './openingEdits';
 
 export interface PlanOpening extends Segment {
-  /** A "gap" is a door that another room draws. */
-  kind: Opening['kind'] | 'gap';
+  /** A door that another room draws is a passage here. */
+  kind: Opening['kind'];
 }
 
 /** What a 2D plan draws, in metres. */
@@ -84,7 +84,7 @@ export function createFloorPlanShape(
   const ownOpenings = room.openings.map((opening): PlanOpening => {
     const isDrawnElsewhere =
       opening.kind === 'door' && nearRooms.some((other) => other.id < room.id && findTwinOpening(room, opening, other));
-    return { ...getOpeningSegment(room, opening), kind: isDrawnElsewhere ? 'gap' : opening.kind };
+    return { ...getOpeningSegment(room, opening), kind: isDrawnElsewhere ? 'passage' : opening.kind };
   });
   const facingOpenings = nearRooms.flatMap((neighbor) => {
     const convertPoint = (point: Point): Point => convertToRoomPoint(room, convertToFloorPoint(neighbor, point));
@@ -92,7 +92,7 @@ export function createFloorPlanShape(
       .filter((opening) => getDistanceToBoundary(convertPoint(opening), getRoomPolygon(room)) < WALL_THICKNESS_M / 2)
       .map((opening): PlanOpening => ({
         ...mapSegment(getOpeningSegment(neighbor, opening), convertPoint),
-        kind: opening.kind === 'door' ? 'gap' : opening.kind,
+        kind: opening.kind === 'door' ? 'passage' : opening.kind,
       }));
   });
   return { ...createRoomPlanShape(room, furniture), openings: [...facingOpenings, ...ownOpenings] };

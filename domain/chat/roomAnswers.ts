@@ -1,8 +1,9 @@
 import { formatArea, formatDimensions } from '@/domain/numbers';
 import { getFloorName } from '@/domain/rooms/floors';
 import { countOpenings, getTotalArea } from '@/domain/rooms/measurements';
+import type { OpeningKind } from '@/domain/rooms/openings';
 import { t } from '@/i18n';
-import type { Fixture, Opening, Room } from '@/types/records';
+import type { Fixture, Room } from '@/types/records';
 
 import { countDistinctOpenings, sumOpenings } from './countOpenings';
 import { shortenText } from '@/domain/shortenText';
@@ -35,7 +36,7 @@ function describeCount(subject: string, amount: string, items: string[]): string
   return t('chat.answers.countByRoom', { subject, amount, list: items.join(', ') });
 }
 
-export function answerOpeningCount(kind: Opening['kind'], { subject, rooms, roomId }: Selection): ChatAnswer {
+export function answerOpeningCount(kind: OpeningKind, { subject, rooms, roomId }: Selection): ChatAnswer {
   const count = countDistinctOpenings(rooms, kind);
   const amount = t(`chat.counts.${kind}`, { count });
   if (count !== sumOpenings(rooms, kind)) return { text: t('chat.answers.sharedDoors', { subject, amount }) };

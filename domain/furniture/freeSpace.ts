@@ -41,7 +41,7 @@ export function createWallFootprint(wall: Wall, span: Span, depthM: number, star
   return { ...center, widthM: getSpanLength(span), depthM, rotationDeg: getRotationAgainstWall(wall) };
 }
 
-/** The floor that an object of `heightM` leaves clear: before each door, and before each window that it would cover. */
+/** The floor that an object of `heightM` leaves clear: before each opening that it would cover. */
 export function getOpeningZones(room: SceneRoom, neighborRooms: readonly SceneRoom[], heightM: number): Footprint[] {
   const adjacencies = getWallAdjacency(
     room,
@@ -52,7 +52,7 @@ export function getOpeningZones(room: SceneRoom, neighborRooms: readonly SceneRo
     return (adjacency ? getWallOpenings(room, adjacency) : [])
       .filter((opening) => opening.bottomM < heightM - 0.11)
       .map((opening) => {
-        const clearanceM = opening.kind === 'door' ? DOOR_CLEARANCE_M : WINDOW_CLEARANCE_M;
+        const clearanceM = opening.kind === 'window' ? WINDOW_CLEARANCE_M : DOOR_CLEARANCE_M;
         return wall.isInner
           ? createWallFootprint(wall, opening, 2 * clearanceM, -clearanceM)
           : createWallFootprint(wall, opening, clearanceM, 0);
@@ -80,6 +80,7 @@ export function findWallPosition(
   room: SceneRoom,
   obstacles: readonly Footprint[],
   alignment: 'middle' | 'corner',
+  isUsable: (footprint: Footprint) => boolean = () => true,
 ): Footprint | null {
   for (const wall of getWallsByVisibility(room)) {
     const slackM = wall.lengthM - 2 * WALL_FACE_M - size.widthM;
@@ -95,7 +96,7 @@ export function findWallPosition(
         ...createWallFootprint(wall, { startM, endM: startM + size.widthM }, size.depthM),
         widthM: size.widthM,
       };
-      if (isFootprintFree(footprint, room, obstacles)) return footprint;
+      if (isFootprintFree(footprint, room, obstacles) && isUsable(footprint)) return footprint;
     }
   }
   return null;

@@ -114,3 +114,16 @@ test('an item does not cross an inner wall', () => {
 test('keepItemInRoom turns an item before it shrinks it', () => {
   expect(keepItemInRoom(sofa, { widthM: 1.5, lengthM: 3 })).toMatchObject({ widthM: 2.2, rotationDeg: 90 });
 });
+
+test('keepItemInRoom turns an item to an oblique wall before it shrinks it', () => {
+  const floorPolygon = [
+    { x: 0.8, y: 0 },
+    { x: 2.8, y: 2 },
+    { x: 2, y: 2.8 },
+    { x: 0, y: 0.8 },
+  ];
+  expect(keepItemInRoom(sofa, { widthM: 2.8, lengthM: 2.8, floorPolygon })).toMatchObject({
+    widthM: 2.2,
+    rotationDeg: 45,
+  });
+});

@@ -1,3 +1,4 @@
+import { getSkewDegrees } from '@/domain/arrange/snapping';
 import {
   addPoints,
   convertToFloorPoint,
@@ -147,12 +148,13 @@ export function fitItemInRoom<Item extends Footprint>(item: Item, room: RoomShap
 }
 
 /**
- * For a room that was resized or rescanned: moves `item`, else turns it, else shrinks it until it is inside.
+ * For a room that was resized or rescanned: moves `item`, else squares it with the walls, else shrinks it until it is inside.
  * Null only when `room` has no space for an item of MINIMUM_ITEM_SIZE_M.
  */
 export function keepItemInRoom<Item extends Footprint>(item: Item, room: RoomShape): Item | null {
   if (isItemInsideRoom(item, room)) return item;
-  const squareDeg = Math.round(item.rotationDeg / 90) * 90;
+  const wallDeg = Math.round(getSkewDegrees(getRoomWalls(room)));
+  const squareDeg = wallDeg + Math.round((item.rotationDeg - wallDeg) / 90) * 90;
   for (const rotationDeg of new Set([item.rotationDeg, squareDeg, squareDeg + 90].map(normalizeDegrees))) {
     const fittedItem = fitItemInRoom({ ...item, rotationDeg }, room);
     if (fittedItem) return fittedItem;

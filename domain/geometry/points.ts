@@ -34,6 +34,23 @@ export function getDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
+export function getSegmentLength({ start, end }: Segment): number {
+  return getDistance(start, end);
+}
+
+export function getTotalLength(segments: readonly Segment[]): number {
+  return segments.reduce((sum, segment) => sum + getSegmentLength(segment), 0);
+}
+
+export function roundToMillimetres(lengthM: number): number {
+  // Adding 0 turns -0 into 0.
+  return Math.round(lengthM * 1000) / 1000 + 0;
+}
+
+export function roundPoint({ x, y }: Point): Point {
+  return { x: roundToMillimetres(x), y: roundToMillimetres(y) };
+}
+
 export function getMidpoint(first: Point, second: Point): Point {
   return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
 }

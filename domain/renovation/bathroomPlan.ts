@@ -1,5 +1,5 @@
 import { FURNITURE_CATALOG } from '@/domain/furniture/catalog';
-import { findWallPosition, getOpeningZones } from '@/domain/furniture/freeSpace';
+import { findWallPosition, getOpeningZones, isFootprintFree } from '@/domain/furniture/freeSpace';
 import type { Footprint } from '@/domain/furniture/placement';
 import { convertToFloorPoint } from '@/domain/geometry';
 import type { SceneRoom } from '@/domain/scene/types';
@@ -20,10 +20,11 @@ const SUITES: FittingKind[][] = [
 const SIDE_CLEARANCE_M = 0.12;
 const FRONT_CLEARANCE_M = 0.5;
 
-function addClearance(fitting: Fitting): Footprint {
+/** The fitting with the floor that its use needs in front, and `sideM` on each side. */
+function addClearance(fitting: Fitting, sideM: number): Footprint {
   const frontM = fitting.kind === 'bath' ? SIDE_CLEARANCE_M : FRONT_CLEARANCE_M;
   const center = convertToFloorPoint(fitting, { x: 0, y: frontM / 2 });
-  return { ...fitting, ...center, widthM: fitting.widthM + 2 * SIDE_CLEARANCE_M, depthM: fitting.depthM + frontM };
+  return { ...fitting, ...center, widthM: fitting.widthM + 2 * sideM, depthM: fitting.depthM + frontM };
 }
 
 function placeSuite(
@@ -34,8 +35,13 @@ function placeSuite(
   const fittings: Fitting[] = [];
   for (const kind of kinds) {
     const entry = FURNITURE_CATALOG[kind];
-    const obstacles = [...getOpeningZones(room, neighborRooms, entry.heightM), ...fittings.map(addClearance)];
-    const footprint = findWallPosition(entry, room, obstacles, 'corner');
+    const obstacles = [
+      ...getOpeningZones(room, neighborRooms, entry.heightM),
+      ...fittings.map((fitting) => addClearance(fitting, SIDE_CLEARANCE_M)),
+    ];
+    const footprint = findWallPosition(entry, room, obstacles, 'corner', (candidate) =>
+      isFootprintFree(addClearance({ ...candidate, kind }, 0), room, fittings),
+    );
     if (!footprint) return null;
     fittings.push({ ...footprint, kind });
   }

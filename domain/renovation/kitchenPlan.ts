@@ -19,6 +19,8 @@ const MAXIMUM_RUN_M = 6;
 const STANDING_SPACE_M = 0.5;
 const AISLE_M = 0.9;
 const CELL_WIDTH_M = 0.05;
+/** Keeps a unit out of the thickness of a wall beside it, with slack for a corner that is not quite square. */
+const SIDE_MARGIN_M = WALL_FACE_M - 0.02;
 const ISLAND_LENGTHS_M = [2, 1.6, 1.2];
 
 export interface KitchenPlan {
@@ -34,9 +36,10 @@ function findLongestRun(wall: Wall, room: SceneRoom, zones: readonly Footprint[]
   let runStartM: number | null = null;
   for (const [startM, endM] of divideRange([WALL_FACE_M, wall.lengthM - WALL_FACE_M], CELL_WIDTH_M)) {
     const unit = createWallFootprint(wall, { startM, endM }, UNIT_DEPTH_M);
+    const paddedSpan = { startM: startM - SIDE_MARGIN_M, endM: endM + SIDE_MARGIN_M };
     const isFree =
       !zones.some((zone) => doFootprintsOverlap(unit, zone)) &&
-      isItemInsideRoom(createWallFootprint(wall, { startM, endM }, UNIT_DEPTH_M + STANDING_SPACE_M), room);
+      isItemInsideRoom(createWallFootprint(wall, paddedSpan, UNIT_DEPTH_M + STANDING_SPACE_M), room);
     runStartM = isFree ? (runStartM ?? startM) : null;
     if (runStartM !== null && endM - runStartM > getSpanLength(longest)) longest = { startM: runStartM, endM };
   }

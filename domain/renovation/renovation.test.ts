@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
-import { createWallFootprint, getOpeningZones } from '@/domain/furniture/freeSpace';
+import { createWallFootprint, getOpeningZones, isFootprintFree } from '@/domain/furniture/freeSpace';
 import { doFootprintsOverlap, isItemInsideRoom } from '@/domain/furniture/placement';
+import { convertToFloorPoint, getSpanLength } from '@/domain/geometry';
 import { buildDoor, buildSceneRoom, buildWindow } from '@/test/support/sceneFactories';
 
 import { estimateCost, getIdeaTotals } from './costs';
@@ -86,6 +87,34 @@ test.each(['kitchen', 'bathroom'])(
     fc.assert(property, { seed: 5, numRuns: 60 });
   },
 );
+
+test('a kitchen run ends at the face of an inner wall', () => {
+  const innerWalls = [{ start: { x: 2.07, y: 0 }, end: { x: 2.07, y: 1.4 } }];
+  const room = buildSceneRoom({ widthM: 4.14, lengthM: 1.4, innerWalls });
+  expect(getSpanLength(planRenovation('kitchen', room, []).kitchen.run)).toBeCloseTo(1.93, 1);
+});
+
+test('a kitchen avoids a passage', () => {
+  const passageInTopWall = buildSceneRoom({ openings: [{ ...buildDoor(0, 2, 0), kind: 'passage' }] });
+  expect(planRenovation('kitchen', passageInTopWall, []).kitchen.wall.index).toBe(2);
+});
+
+test('there is floor to stand on before every toilet, basin and shower', () => {
+  const sizeArbitrary = fc.integer({ min: 10, max: 30 }).map((value) => value / 10);
+  const property = fc.property(sizeArbitrary, sizeArbitrary, (widthM, lengthM) => {
+    const room = buildSceneRoom({ widthM, lengthM, openings: [buildDoor(0, 0.5, 0)] });
+    const fittings = planRenovation('bathroom', room, [])?.fittings ?? [];
+    return fittings
+      .filter(({ kind }) => kind !== 'bath')
+      .map((fitting) => ({
+        ...fitting,
+        ...convertToFloorPoint(fitting, { x: 0, y: fitting.depthM / 2 + 0.25 }),
+        depthM: 0.5,
+      }))
+      .every((zone) => isFootprintFree(zone, room, fittings));
+  });
+  fc.assert(property, { seed: 5, numRuns: 150 });
+});
 
 test('a bathroom of 2.2 × 2.4 m gets a bath, a basin and a toilet', () => {
   const bathroom = buildSceneRoom({ widthM: 2.2, lengthM: 2.4, openings: [buildDoor(2, 1.7, 2.4)] });

@@ -15,9 +15,10 @@ import {
 import { SHARED_WALL_GAP_M } from '@/domain/geometry/sharedWalls';
 import type { Opening } from '@/types/records';
 
-import { countOpenings } from './measurements';
+import { countOpenings, MAX_OPENING_COUNT } from './measurements';
 
-type OpeningKind = Opening['kind'];
+/** The kinds that a resident counts and adds. Only a scan finds a passage. */
+export type OpeningKind = Exclude<Opening['kind'], 'passage'>;
 type RoomWithOpenings = PlacedRoom & { openings: Opening[] };
 
 const DEFAULT_OPENING_SIZES = {
@@ -29,6 +30,7 @@ const DEFAULT_OPENING_SIZES = {
 export const MIN_SLOT_LENGTH_M = 0.4;
 const COMFORTABLE_SLOT_LENGTH_M = 1;
 const MAX_SLOT_FILL = 0.75;
+const MAX_DOORWAY_WIDTH_M = 1.2;
 
 interface CandidateSpan extends Span {
   /** In room coordinates. */
@@ -123,6 +125,10 @@ function listFacingDoors(room: RoomWithOpenings, otherRooms: readonly RoomWithOp
   );
 }
 
+function isDoorway({ kind, widthM, sillHeightM }: Opening): boolean {
+  return kind === 'passage' && sillHeightM === 0 && widthM <= MAX_DOORWAY_WIDTH_M;
+}
+
 /**
  * Returns the room's openings with the given counts. Existing openings stay where they are; a surplus is removed from
  * the end. `otherRooms` are on the same floor.
@@ -136,14 +142,25 @@ export function setOpeningCounts(
   const listRetained = (kind: OpeningKind): Opening[] =>
     room.openings.filter((opening) => opening.kind === kind).slice(0, counts[kind]);
   const retainedOpenings = new Set([...listRetained('door'), ...listRetained('window')]);
-  const edited = { ...room, openings: room.openings.filter((opening) => retainedOpenings.has(opening)) };
+  const edited = {
+    ...room,
+    openings: room.openings.filter((opening) => opening.kind === 'passage' || retainedOpenings.has(opening)),
+  };
   const countMissing = (kind: OpeningKind): number => counts[kind] - countOpenings(edited, kind);
   const addOpenings = (openings: Omit<Opening, 'id'>[]): void => {
     edited.openings.push(...openings.map((opening) => ({ ...opening, id: createId() })));
   };
 
+  // RoomPlan reports many an open door as a passage.
+  const doorways = edited.openings.filter(isDoorway).slice(0, countMissing('door'));
+  edited.openings = edited.openings.filter((opening) => !doorways.includes(opening));
+  addOpenings(doorways.map((doorway) => ({ ...doorway, kind: 'door' })));
   addOpenings(listFacingDoors(edited, otherRooms).slice(0, countMissing('door')));
   addOpenings(spreadOpenings(edited, otherRooms, 'door', countMissing('door')));
   addOpenings(spreadOpenings(edited, otherRooms, 'window', countMissing('window')));
-  return edited.openings;
+  // The counts leave passages out, so a passage gives way when the room reaches its limit.
+  const surplusPassages = edited.openings
+    .filter(({ kind }) => kind === 'passage')
+    .slice(0, Math.max(0, edited.openings.length - MAX_OPENING_COUNT));
+  return edited.openings.filter((opening) => !surplusPassages.includes(opening));
 }

@@ -1,29 +1,28 @@
 import {
-  clampNumber,
   convertToRoomPoint,
-  getDistance,
   getDistanceToBoundary,
-  getDistanceToSegment,
   getMidpoint,
-  getOffsetAlongSegment,
-  getPointAlongSegment,
   getPolygonEdges,
   getRoomPolygon,
   getRoomWalls,
+  getSegmentLength,
   getSignedArea,
-  isPointInPolygon,
+  getTotalLength,
   normalizeDegrees,
-  subtractSpans,
+  roundPoint,
+  roundToMillimetres,
   type Placement,
   type Point,
   type Polygon,
   type Segment,
-  type Wall,
 } from '@/domain/geometry';
 import { getRoundedArea, MAX_DIMENSION_M, MAX_OPENING_COUNT, MIN_DIMENSION_M } from '@/domain/rooms/measurements';
 
-import { ScanError, type CapturedOpening, type RoomCapture, type ScannedOpening, type ScannedRoom } from './capture';
-import { getMinimumRectangle, traceOutline, type BoundingRectangle } from './outline';
+import { ScanError, type RoomCapture, type ScannedRoom } from './capture';
+import { listInnerParts } from './innerWalls';
+import { getConvexHull, getMinimumRectangle, OUTLINE_TOLERANCE_M, type BoundingRectangle } from './outline';
+import { attachOpening, removeDuplicateOpenings } from './scannedOpenings';
+import { traceOutline } from './traceOutline';
 
 const MAX_WALL_COUNT = 500;
 const MIN_WALL_COUNT = 3;
@@ -31,26 +30,10 @@ const MIN_WALL_COUNT = 3;
 const MIN_WALL_COVERAGE = 0.4;
 /** Shorter walls are measuring artefacts. */
 const MIN_WALL_LENGTH_M = 0.15;
-const MIN_OPENING_SIZE_M = 0.1;
-/** RoomPlan's floor can be a degree out of line with its walls. */
-const OUTLINE_TOLERANCE_M = 0.2;
 const RECTANGLE_TOLERANCE_M = 0.003;
 
-function roundToMillimetres(lengthM: number): number {
-  // Adding 0 turns -0 into 0.
-  return Math.round(lengthM * 1000) / 1000 + 0;
-}
-
-export function roundPoint({ x, y }: Point): Point {
-  return { x: roundToMillimetres(x), y: roundToMillimetres(y) };
-}
-
-function getLength({ start, end }: Segment): number {
-  return getDistance(start, end);
-}
-
-function getTotalLength(segments: readonly Segment[]): number {
-  return segments.reduce((sum, segment) => sum + getLength(segment), 0);
+function isFullWall(wall: Segment): boolean {
+  return getSegmentLength(wall) >= MIN_WALL_LENGTH_M;
 }
 
 function convertSegment<Value extends Segment>(placement: Placement, segment: Value): Value {
@@ -58,20 +41,14 @@ function convertSegment<Value extends Segment>(placement: Placement, segment: Va
   return { ...segment, start, end };
 }
 
-function assertWithinLimits({ walls, outline, openings }: RoomCapture): void {
-  const wallCount = Math.max(walls.length, outline?.length ?? 0);
-  if (wallCount > MAX_WALL_COUNT) {
-    throw new ScanError('tooComplex', `The capture has ${wallCount} walls; the limit is ${MAX_WALL_COUNT}.`);
-  }
-  if (openings.length > MAX_OPENING_COUNT) {
-    throw new ScanError(
-      'tooComplex',
-      `The capture has ${openings.length} openings; the limit is ${MAX_OPENING_COUNT}.`,
-    );
-  }
+function assertCount(name: string, count: number, maxCount: number): void {
+  if (count > maxCount)
+    throw new ScanError('tooComplex', `The capture has ${count} ${name}; the limit is ${maxCount}.`);
 }
 
-function assertComplete(walls: readonly Segment[], outline: Polygon, { widthM, lengthM }: BoundingRectangle): void {
+function assertComplete(capture: RoomCapture, outline: Polygon): void {
+  const walls = capture.walls.filter(isFullWall);
+  const { widthM, lengthM } = getMinimumRectangle(outline);
   if (walls.length < MIN_WALL_COUNT) {
     throw new ScanError('incomplete', `The capture has ${walls.length} walls; a room needs ${MIN_WALL_COUNT}.`);
   }
@@ -90,6 +67,27 @@ function assertComplete(walls: readonly Segment[], outline: Polygon, { widthM, l
   }
 }
 
+/**
+ * Checks the snapshot of a running scan, whose outline is not final.
+ * @throws {ScanError} when the resident has more to scan, or the room is too large.
+ */
+export function assertReadyToFinish(capture: RoomCapture): void {
+  assertComplete(capture, capture.outline ?? getConvexHull(capture.walls.flatMap(({ start, end }) => [start, end])));
+}
+
+function getOutline({ outline, walls }: RoomCapture): Polygon {
+  if (outline) return outline;
+  const traced = traceOutline(walls);
+  if (!traced) throw new ScanError('incomplete', 'The capture has no floor, and its walls do not enclose one.');
+  // Only the floor gives the shape of a curve: an export without floors also lacks `curve.center`.
+  const hasCurvedEdge = walls.some(
+    ({ start, end, isCurved }) =>
+      isCurved && getDistanceToBoundary(getMidpoint(start, end), traced) < OUTLINE_TOLERANCE_M,
+  );
+  if (hasCurvedEdge) throw new ScanError('incomplete', 'The capture has a curved outer wall and no floor.');
+  return traced;
+}
+
 /** Clockwise, in room coordinates. A rectangle gets the corners of a room that was added by hand. */
 function createFloorPolygon(outline: Polygon, rectangle: BoundingRectangle): Point[] {
   const polygon = outline.map((corner) => convertToRoomPoint(rectangle, corner));
@@ -101,62 +99,22 @@ function createFloorPolygon(outline: Polygon, rectangle: BoundingRectangle): Poi
   return (getSignedArea(polygon) > 0 ? polygon : polygon.reverse()).map(roundPoint);
 }
 
-function isInnerWall({ start, end }: Segment, floorPolygon: Polygon): boolean {
-  const midpoint = getMidpoint(start, end);
-  return (
-    isPointInPolygon(midpoint, floorPolygon) &&
-    [start, midpoint, end].some((point) => getDistanceToBoundary(point, floorPolygon) > OUTLINE_TOLERANCE_M)
-  );
-}
-
-function getSeparation({ start, end }: Segment, wall: Segment): number {
-  return getDistanceToSegment(start, wall) + getDistanceToSegment(end, wall);
-}
-
-function cutPassages(wall: Segment, passages: readonly Segment[]): Segment[] {
-  const gaps = passages
-    .filter((passage) => getSeparation(passage, wall) < OUTLINE_TOLERANCE_M)
-    .map(({ start, end }) => [getOffsetAlongSegment(start, wall), getOffsetAlongSegment(end, wall)])
-    .map((offsets) => ({ startM: Math.min(...offsets), endM: Math.max(...offsets) }));
-  return subtractSpans({ startM: 0, endM: getLength(wall) }, gaps)
-    .map(({ startM, endM }) => ({
-      start: roundPoint(getPointAlongSegment(wall, startM)),
-      end: roundPoint(getPointAlongSegment(wall, endM)),
-    }))
-    .filter((part) => getLength(part) >= MIN_WALL_LENGTH_M);
-}
-
-/** Uses the nearest wall: `parentIdentifier` names a RoomPlan wall, which need not be an edge of the outline. */
-function attachOpening(opening: CapturedOpening, walls: readonly Wall[]): ScannedOpening {
-  const wall = walls.reduce((best, next) =>
-    getSeparation(opening, next) < getSeparation(opening, best) ? next : best,
-  );
-  const widthM = Math.min(Math.max(getLength(opening), MIN_OPENING_SIZE_M), wall.lengthM);
-  const offsetM = getOffsetAlongSegment(getMidpoint(opening.start, opening.end), wall);
-  return {
-    ...roundPoint(getPointAlongSegment(wall, clampNumber(offsetM, widthM / 2, wall.lengthM - widthM / 2))),
-    kind: opening.kind,
-    widthM: roundToMillimetres(widthM),
-    heightM: roundToMillimetres(clampNumber(opening.heightM, MIN_OPENING_SIZE_M, MAX_DIMENSION_M)),
-    sillHeightM: opening.kind === 'door' ? 0 : roundToMillimetres(Math.min(opening.sillHeightM, MAX_DIMENSION_M)),
-    wallIndex: wall.index,
-  };
-}
-
 /** @throws {ScanError} when the capture is incomplete or exceeds a limit. */
 export function buildScannedRoom(capture: RoomCapture): ScannedRoom {
-  assertWithinLimits(capture);
-  const walls = capture.walls.filter((wall) => getLength(wall) >= MIN_WALL_LENGTH_M);
-  const outline = capture.outline ?? traceOutline(walls);
-  const rectangle = getMinimumRectangle(outline);
-  assertComplete(walls, outline, rectangle);
+  assertCount('walls', Math.max(capture.walls.length, capture.outline?.length ?? 0), MAX_WALL_COUNT);
+  const outline = getOutline(capture);
+  assertComplete(capture, outline);
+  const capturedOpenings = removeDuplicateOpenings([...capture.openings, ...capture.passages]);
+  assertCount('openings', capturedOpenings.length, MAX_OPENING_COUNT);
 
+  const rectangle = getMinimumRectangle(outline);
   const floorPolygon = createFloorPolygon(outline, rectangle);
-  const passages = capture.passages.map((passage) => convertSegment(rectangle, passage));
-  const innerWalls = walls
-    .map((wall) => convertSegment(rectangle, wall))
-    .filter((wall) => !wall.isCurved && isInnerWall(wall, floorPolygon))
-    .flatMap((wall) => cutPassages(wall, passages));
+  const innerWalls = capture.walls
+    .filter((wall) => !wall.isCurved)
+    .flatMap((wall) => listInnerParts(convertSegment(rectangle, wall), floorPolygon))
+    .filter(isFullWall)
+    .map(({ start, end }) => ({ start: roundPoint(start), end: roundPoint(end) }));
+  assertCount('walls', Math.max(innerWalls.length, floorPolygon.length), MAX_WALL_COUNT);
   const shape = {
     widthM: roundToMillimetres(rectangle.widthM),
     lengthM: roundToMillimetres(rectangle.lengthM),
@@ -164,6 +122,7 @@ export function buildScannedRoom(capture: RoomCapture): ScannedRoom {
     innerWalls,
   };
   const roomWalls = getRoomWalls(shape);
+  const openings = capturedOpenings.map((opening) => attachOpening(convertSegment(rectangle, opening), roomWalls));
   const heightM = capture.heightM ?? 0;
 
   return {
@@ -171,7 +130,8 @@ export function buildScannedRoom(capture: RoomCapture): ScannedRoom {
     ...shape,
     heightM: heightM >= MIN_DIMENSION_M && heightM <= MAX_DIMENSION_M ? roundToMillimetres(heightM) : null,
     areaM2: getRoundedArea(shape),
-    openings: capture.openings.map((opening) => attachOpening(convertSegment(rectangle, opening), roomWalls)),
+    openings: openings.filter(({ kind }) => kind !== 'passage'),
+    passages: openings.filter(({ kind }) => kind === 'passage'),
     objects: capture.objects.map((object) => ({
       ...object,
       ...convertToRoomPoint(rectangle, object),

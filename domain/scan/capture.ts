@@ -1,6 +1,5 @@
 import type { Placement, Point, Polygon, Segment } from '@/domain/geometry';
-
-export type OpeningKind = 'window' | 'door';
+import type { OpeningKind } from '@/domain/rooms/openings';
 
 export interface CapturedWall extends Segment {
   /** A curved wall is represented by its chord. */
@@ -8,7 +7,8 @@ export interface CapturedWall extends Segment {
 }
 
 export interface CapturedOpening extends Segment {
-  kind: OpeningKind;
+  /** A passage is a gap in a wall that is neither a window nor a door. */
+  kind: OpeningKind | 'passage';
   heightM: number;
   sillHeightM: number;
 }
@@ -31,9 +31,9 @@ export interface RoomCapture {
   outline: Polygon | null;
   heightM: number | null;
   walls: CapturedWall[];
+  /** Windows and doors. */
   openings: CapturedOpening[];
-  /** Gaps in a wall that are neither a window nor a door. */
-  passages: Segment[];
+  passages: CapturedOpening[];
   objects: CapturedObject[];
   /** RoomPlan's section labels, such as "kitchen". */
   sectionLabels: string[];
@@ -51,7 +51,7 @@ export const EMPTY_CAPTURE: RoomCapture = {
 
 /** x and y are the centre, in room coordinates. */
 export interface ScannedOpening extends Point {
-  kind: OpeningKind;
+  kind: CapturedOpening['kind'];
   widthM: number;
   heightM: number;
   sillHeightM: number;
@@ -66,7 +66,9 @@ export interface ScannedRoom extends Placement {
   areaM2: number;
   floorPolygon: Point[];
   innerWalls: Segment[];
+  /** Windows and doors. */
   openings: ScannedOpening[];
+  passages: ScannedOpening[];
   objects: CapturedObject[];
   sectionLabels: string[];
 }

@@ -17,8 +17,8 @@ export function createLivePlan(
   walkRooms: readonly ScannedRoom[],
   markers: readonly Point[],
 ): LivePlan {
-  const { outline, walls, openings, objects } = capture;
-  const shape = { outline, walls, openings, furniture: objects.map(getFootprintPolygon) };
+  const { outline, walls, openings, passages, objects } = capture;
+  const shape = { outline, walls, openings: [...openings, ...passages], furniture: objects.map(getFootprintPolygon) };
   const contextShapes = walkRooms.map((room) =>
     mapPlanShape(createRoomPlanShape(room, []), (point) => convertToFloorPoint(room, point)),
   );

@@ -7,8 +7,9 @@ import {
   type Point,
   type Segment,
 } from '@/domain/geometry';
+import type { OpeningKind } from '@/domain/rooms/openings';
 
-import { EMPTY_CAPTURE, type CapturedOpening, type OpeningKind, type RoomCapture } from './capture';
+import { EMPTY_CAPTURE, type CapturedOpening, type RoomCapture } from './capture';
 import { doSegmentsCross, hasCrossingEdges } from './outline';
 
 /** AR session coordinates in metres, with y up. */

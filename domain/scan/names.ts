@@ -25,7 +25,7 @@ export function suggestRoomName(sectionLabels: readonly string[], rooms: readonl
 /** One name for each thing in the capture, in the order in which the caption prefers them. */
 function listDetectionNames(capture: RoomCapture): string[] {
   return [
-    ...capture.openings.map(({ kind }) => t(`scan.parts.${kind}`)),
+    ...[...capture.openings, ...capture.passages].map(({ kind }) => t(`scan.parts.${kind}`)),
     ...listDetectedItems(capture).map(getDetectedItemName),
     ...capture.walls.map(() => t('scan.parts.wall')),
   ];

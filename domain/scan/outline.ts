@@ -4,12 +4,9 @@ import {
   getBounds,
   getCrossProduct,
   getDirectionDegrees,
-  getDistance,
-  getDistanceToBoundary,
-  getMidpoint,
+  getDistanceToSegment,
   getPolygonArea,
   getPolygonEdges,
-  isPointInPolygon,
   rotatePoint,
   subtractPoints,
   type Placement,
@@ -18,9 +15,9 @@ import {
   type Segment,
 } from '@/domain/geometry';
 
-const DUPLICATE_CORNER_DISTANCE_M = 0.002;
-const WALL_JOINT_DISTANCE_M = 0.05;
-const WALL_TOLERANCE_M = 0.2;
+/** RoomPlan's floor can be a degree out of line with its walls. */
+export const OUTLINE_TOLERANCE_M = 0.2;
+const STRAIGHTNESS_TOLERANCE_M = 0.005;
 /** The share of the floor area that one connected piece must have to be the outline. */
 const MAIN_FLOOR_SHARE = 0.9;
 const MILLIMETRES_PER_METRE = 1000;
@@ -48,10 +45,15 @@ export function hasCrossingEdges(polygon: Polygon): boolean {
   return edges.some((edge, index) => edges.slice(index + 1).some((other) => doSegmentsCross(edge, other)));
 }
 
-function removeDuplicateCorners(polygon: Polygon, minimumDistanceM: number): Point[] {
-  return getPolygonEdges(polygon)
-    .filter(({ start, end }) => getDistance(start, end) >= minimumDistanceM)
-    .map(({ start }) => start);
+/** Removes repeated corners, and those where RoomPlan has split a straight wall. */
+export function removeStraightCorners(polygon: Polygon): Point[] {
+  const corners: Point[] = [];
+  polygon.forEach((corner, index) => {
+    const start = corners.at(-1) ?? polygon.at(-1) ?? corner;
+    const end = polygon[index + 1] ?? corners[0] ?? corner;
+    if (getDistanceToSegment(corner, { start, end }) >= STRAIGHTNESS_TOLERANCE_M) corners.push(corner);
+  });
+  return corners;
 }
 
 /** The pieces of the union, largest first, without holes. Integer coordinates keep polygon-clipping stable. */
@@ -72,13 +74,11 @@ function unitePolygons(polygons: Polygon[]): Point[][] {
 
 /** One simple polygon for the floors of a capture, or null when they do not form one. */
 export function mergeFloorPolygons(floors: Polygon[]): Polygon | null {
-  const polygons = floors
-    .map((floor) => removeDuplicateCorners(floor, DUPLICATE_CORNER_DISTANCE_M))
-    .filter((polygon) => polygon.length >= 3);
+  const polygons = floors.map(removeStraightCorners).filter((polygon) => polygon.length >= 3);
   const pieces = polygons.length > 1 || polygons.some(hasCrossingEdges) ? unitePolygons(polygons) : polygons;
   const totalAreaM2 = pieces.reduce((sum, piece) => sum + getPolygonArea(piece), 0);
   const [largest] = pieces;
-  return largest && getPolygonArea(largest) > totalAreaM2 * MAIN_FLOOR_SHARE ? largest : null;
+  return largest && getPolygonArea(largest) > totalAreaM2 * MAIN_FLOOR_SHARE ? removeStraightCorners(largest) : null;
 }
 
 function getHalfHull(sortedPoints: Point[]): Point[] {
@@ -95,46 +95,9 @@ function getHalfHull(sortedPoints: Point[]): Point[] {
 }
 
 /** Andrew's monotone chain. */
-function getConvexHull(points: readonly Point[]): Point[] {
+export function getConvexHull(points: readonly Point[]): Point[] {
   const sortedPoints = [...points].sort((first, second) => first.x - second.x || first.y - second.y);
   return [...getHalfHull(sortedPoints), ...getHalfHull([...sortedPoints].reverse())];
-}
-
-/** Follows the walls from end to nearest end, until the first corner is nearer than any unused wall. */
-function chainWalls(walls: readonly Segment[]): Point[] {
-  const [firstWall, ...otherWalls] = [...walls].sort(
-    (first, second) => getDistance(second.start, second.end) - getDistance(first.start, first.end),
-  );
-  if (!firstWall) return [];
-
-  const unusedWalls = new Set(otherWalls);
-  const corners = [firstWall.start, firstWall.end];
-  let lastCorner = firstWall.end;
-  for (;;) {
-    const [next] = [...unusedWalls]
-      .flatMap((wall) => [
-        { wall, start: wall.start, end: wall.end, gapM: getDistance(lastCorner, wall.start) },
-        { wall, start: wall.end, end: wall.start, gapM: getDistance(lastCorner, wall.end) },
-      ])
-      .sort((first, second) => first.gapM - second.gapM);
-    if (!next || getDistance(lastCorner, firstWall.start) <= Math.max(next.gapM, WALL_JOINT_DISTANCE_M)) break;
-    unusedWalls.delete(next.wall);
-    corners.push(next.start, next.end);
-    lastCorner = next.end;
-  }
-  return removeDuplicateCorners(corners, WALL_JOINT_DISTANCE_M);
-}
-
-/** For a capture without a floor: the loop of its walls, or their convex hull when no loop encloses them all. */
-export function traceOutline(walls: readonly Segment[]): Polygon {
-  const loop = chainWalls(walls);
-  const enclosesWalls = walls
-    .map(({ start, end }) => getMidpoint(start, end))
-    .every((point) => isPointInPolygon(point, loop) || getDistanceToBoundary(point, loop) < WALL_TOLERANCE_M);
-  if (loop.length >= 3 && enclosesWalls && !hasCrossingEdges(loop)) return loop;
-
-  const hull = getConvexHull(walls.flatMap(({ start, end }) => [start, end]));
-  return removeDuplicateCorners(hull, DUPLICATE_CORNER_DISTANCE_M);
 }
 
 /** The rectangle around the points whose x axis has the given rotation. */

@@ -3,13 +3,22 @@ import fc from 'fast-check';
 import { SAMPLE_KITCHEN, SAMPLE_LIVING_ROOM } from '@/demo/scan/sampleCaptures';
 import {
   createDoor,
+  createPassage,
   createSegment,
   createSyntheticRoom,
   createWindow,
   encodeRoomPlan,
 } from '@/demo/scan/syntheticRoom';
-import { convertToFloorPoint, getDistanceToSegment, getRoomWalls, getSignedArea } from '@/domain/geometry';
+import {
+  convertToFloorPoint,
+  getDistanceToSegment,
+  getRoomWalls,
+  getSegmentLength,
+  getSignedArea,
+  rotatePoint,
+} from '@/domain/geometry';
 
+import { assertReadyToFinish } from './buildScannedRoom';
 import { parseRoomPlan } from './parseRoomPlan';
 
 const rectangle = SAMPLE_LIVING_ROOM.capture;
@@ -97,10 +106,49 @@ test('a door in an inner wall belongs to that wall', () => {
   expect(getRoomWalls(room)[room.openings[0].wallIndex].isInner).toBe(true);
 });
 
-test('a passage divides an inner wall and counts as no door', () => {
-  const capture = createRectangle(4, 6, { passages: [createSegment(1, 3, 2, 3)] });
-  const room = parseCapture({ ...capture, walls: [...capture.walls, createWall(0, 3, 4, 3)] });
-  expect([room.innerWalls.length, room.openings.length]).toEqual([2, 0]);
+test('a passage belongs to its wall and counts as no door', () => {
+  const room = parseCapture(
+    createRectangle(4, 6, { passages: [createPassage(createSegment(1, 0, 2.5, 0))] }),
+    IDENTITY,
+  );
+  expect(room).toMatchObject({ openings: [], passages: [{ x: 1.75, y: 0, widthM: 1.5, wallIndex: 0 }] });
+});
+
+test('a door that is detected from both sides of its wall counts once, at the greater width', () => {
+  const openings = [createDoor(createSegment(1.1, 0.12, 1.6, 0.12)), createDoor(createSegment(1.8, 0, 1, 0))];
+  expect(parseCapture(createRectangle(4, 6, { openings })).openings).toMatchObject([{ widthM: 0.8 }]);
+});
+
+test('a window above another counts separately', () => {
+  const window = createWindow(createSegment(1, 0, 2, 0));
+  const openings = [window, { ...window, sillHeightM: 2.1, heightM: 0.3 }];
+  expect(parseCapture(createRectangle(4, 6, { openings })).openings).toHaveLength(2);
+});
+
+test('a straight wall that the floor splits is one wall', () => {
+  const outline = [lShape.outline[0], { x: 5, y: 0.002 }, ...lShape.outline.slice(1)];
+  expect(parseCapture({ ...lShape, outline }).floorPolygon).toHaveLength(6);
+});
+
+test('a window in a curved wall keeps its width', () => {
+  const arc = Array.from({ length: 33 }, (_, index) => rotatePoint({ x: -2, y: 0 }, (180 * index) / 32));
+  const corners = [...arc.map(({ x, y }) => [x, y]), [2, 4], [-2, 4]];
+  const openings = [createWindow(createSegment(-0.6, -1.95, 0.6, -1.95))];
+  expect(parseCapture(createSyntheticRoom(corners, { openings })).openings).toMatchObject([{ widthM: 1.2 }]);
+});
+
+test('a wall that continues from the outline into the room is an inner wall only there', () => {
+  const walls = lShape.walls.map((wall, index) => (index === 1 ? createWall(6.12, 0, 6.12, 3) : wall));
+  expect(parseCapture({ ...lShape, walls }).innerWalls.map(getSegmentLength)).toEqual([expect.closeTo(1)]);
+});
+
+test('a curved outer wall without a floor is incomplete', () => {
+  const walls = rectangle.walls.map((wall, index) => ({ ...wall, isCurved: index === 0 }));
+  expectScanError(() => parseCapture({ ...rectangle, outline: null, walls }), 'incomplete');
+});
+
+test('a running scan without a floor can finish although its walls do not close', () => {
+  expect(() => assertReadyToFinish({ ...lShape, outline: null, walls: lShape.walls.slice(2) })).not.toThrow();
 });
 
 test('the chord of a curved wall is no inner wall', () => {
@@ -126,6 +174,17 @@ test('a transform may be four columns', () => {
   expect(parseRoomPlan(json).areaM2).toBe(17.3);
 });
 
+test('a row-major transform has an invalid format', () => {
+  const json = JSON.parse(encodeRoomPlan(rectangle), (key, value) =>
+    key === 'transform' ? value.map((_, index) => value[(index % 4) * 4 + Math.floor(index / 4)]) : value,
+  );
+  expectScanError(() => parseRoomPlan(json), 'invalidFormat');
+});
+
+test('a structure of one room gives that room', () => {
+  expect(parseRoomPlan({ rooms: [JSON.parse(encodeRoomPlan(rectangle))] }).areaM2).toBe(17.3);
+});
+
 test('text may start with a byte order mark', () => {
   expect(parseRoomPlan(`\uFEFF${encodeRoomPlan(rectangle)}\r\n`).areaM2).toBe(17.3);
 });
@@ -147,8 +206,10 @@ test('a room longer than 50 m is refused', () => {
 });
 
 test('a room with more than 50 openings is refused', () => {
-  const openings = Array.from({ length: 51 }, () => rectangle.openings[0]);
-  expectScanError(() => parseCapture({ ...rectangle, openings }), 'tooComplex');
+  const openings = Array.from({ length: 51 }, (_, index) =>
+    createWindow(createSegment(0, index / 2, 0, index / 2 + 0.4)),
+  );
+  expectScanError(() => parseCapture(createRectangle(4, 30, { openings })), 'tooComplex');
 });
 
 test('a structure of several rooms is refused', () => {

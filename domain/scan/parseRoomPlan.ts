@@ -1,7 +1,7 @@
 import { getDirectionDegrees, type Point, type Segment } from '@/domain/geometry';
 
 import { buildScannedRoom } from './buildScannedRoom';
-import type { CapturedObject, CapturedOpening, OpeningKind, RoomCapture, ScannedRoom } from './capture';
+import type { CapturedObject, CapturedOpening, RoomCapture, ScannedRoom } from './capture';
 import { mergeFloorPolygons } from './outline';
 import { validateRoomPlan, type RoomPlanObject, type RoomPlanSurface } from './roomPlanSchema';
 
@@ -28,7 +28,11 @@ function getMedian(values: number[]): number | null {
   return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)] ?? null;
 }
 
-function readOpening(surface: RoomPlanSurface, kind: OpeningKind, floorElevationM: number): CapturedOpening {
+function readOpening(
+  surface: RoomPlanSurface,
+  kind: CapturedOpening['kind'],
+  floorElevationM: number,
+): CapturedOpening {
   return {
     ...getSegment(surface),
     kind,
@@ -68,7 +72,7 @@ export function readRoomPlanCapture(json: unknown): RoomCapture {
       ...room.windows.map((surface) => readOpening(surface, 'window', floorElevationM)),
       ...room.doors.map((surface) => readOpening(surface, 'door', floorElevationM)),
     ],
-    passages: room.openings.map(getSegment),
+    passages: room.openings.map((surface) => readOpening(surface, 'passage', floorElevationM)),
     objects: room.objects.map((object) => readObject(object, floorElevationM)),
     sectionLabels: room.sections.map(({ label }) => label),
   };

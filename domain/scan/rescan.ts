@@ -6,14 +6,14 @@ import {
   getRoomArea,
   getRoomPolygon,
   normalizeDegrees,
+  roundPoint,
   WALL_THICKNESS_M,
   type PlacedRoom,
   type Point,
 } from '@/domain/geometry';
 import type { Room } from '@/types/records';
 
-import { roundPoint } from './buildScannedRoom';
-import type { ScannedRoom } from './capture';
+import type { ScannedOpening, ScannedRoom } from './capture';
 
 const MAX_OPENING_DISTANCE_M = 2;
 /** In m² of outline mismatch for each metre between an opening and its former position. */
@@ -23,17 +23,19 @@ const OPENING_DISTANCE_COST = 0.25;
 function turnCoordinates(room: ScannedRoom): ScannedRoom {
   const turnPoint = ({ x, y }: Point): Point => roundPoint({ x: room.lengthM - y, y: x });
   const corners = room.floorPolygon.map(turnPoint);
+  const turnOpening = (opening: ScannedOpening): ScannedOpening => ({
+    ...opening,
+    ...turnPoint(opening),
+    wallIndex: opening.wallIndex < corners.length ? (opening.wallIndex + 1) % corners.length : opening.wallIndex,
+  });
   return {
     ...room,
     widthM: room.lengthM,
     lengthM: room.widthM,
     floorPolygon: [...corners.slice(-1), ...corners.slice(0, -1)],
     innerWalls: room.innerWalls.map(({ start, end }) => ({ start: turnPoint(start), end: turnPoint(end) })),
-    openings: room.openings.map((opening) => ({
-      ...opening,
-      ...turnPoint(opening),
-      wallIndex: opening.wallIndex < corners.length ? (opening.wallIndex + 1) % corners.length : opening.wallIndex,
-    })),
+    openings: room.openings.map(turnOpening),
+    passages: room.passages.map(turnOpening),
     objects: room.objects.map((object) => ({
       ...object,
       ...turnPoint(object),
@@ -47,7 +49,9 @@ function getMismatch(scanned: ScannedRoom, room: Room): number {
   const openingDistancesM = room.openings.map((former) =>
     Math.min(
       MAX_OPENING_DISTANCE_M,
-      ...scanned.openings.filter(({ kind }) => kind === former.kind).map((opening) => getDistance(opening, former)),
+      ...[...scanned.openings, ...scanned.passages]
+        .filter(({ kind }) => kind === former.kind)
+        .map((opening) => getDistance(opening, former)),
     ),
   );
   return openingDistancesM.reduce((sum, distanceM) => sum + distanceM * OPENING_DISTANCE_COST, uncoveredAreaM2);

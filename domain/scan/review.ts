@@ -50,7 +50,7 @@ export function applyReview(scanned: ScannedRoom, input: RoomInput, createId: ()
     lengthM: scanned.lengthM,
     floorPolygon: isRectangle(scanned) ? null : scanned.floorPolygon,
     innerWalls: scanned.innerWalls.length > 0 ? scanned.innerWalls : null,
-    openings: scanned.openings.map((opening) => ({ ...opening, id: createId() })),
+    openings: [...scanned.openings, ...scanned.passages].map((opening) => ({ ...opening, id: createId() })),
   };
   const size = {
     widthM: chooseDimension(scanned.widthM, input.widthM),

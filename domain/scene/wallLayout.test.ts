@@ -1,5 +1,6 @@
 import { buildDoor, buildSceneRoom } from '@/test/support/sceneFactories';
 
+import { createWallParts } from './models/walls';
 import { layOutWalls } from './wallLayout';
 
 const left = buildSceneRoom({ id: 'left' });
@@ -32,4 +33,16 @@ test('a shared wall fills the gap between two scanned rooms', () => {
 test('an outer wall that would hide another room stays cut', () => {
   const runs = layOutWalls([left, { ...right, x: 5 }]).filter(({ room }) => room === left);
   expect(runs.map((run) => run.canStand)).toEqual([true, false, true, true]);
+});
+
+test('a passage is a gap in a standing wall and in a cut one', () => {
+  const [run] = layOutWalls([{ ...left, openings: [{ ...buildDoor(0, 2, 0), kind: 'passage' }] }]);
+  const isInPassage = ({ x, height }) => x[0] < 2 && x[1] > 2 && height[0] < 0.5 && height[1] > 0.5;
+  expect([false, true].flatMap((isCut) => createWallParts(run, isCut)).filter(isInPassage)).toEqual([]);
+});
+
+test('a door pierces both faces of a thick inner wall', () => {
+  const innerWalls = [1.5, 1.62].map((y) => ({ start: { x: 0, y }, end: { x: 4, y } }));
+  const runs = layOutWalls([{ ...left, innerWalls, openings: [buildDoor(4, 2, 1.5)] }]);
+  expect(runs.map((run) => run.openings.length)).toEqual([0, 0, 0, 0, 1, 1]);
 });

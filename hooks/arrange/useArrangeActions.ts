@@ -4,7 +4,7 @@ import { replaceOpening } from '@/domain/arrange/openingEdits';
 import { getPlacement, moveRoomPast, nudgeRoom, resolveOverlap, turnRoom } from '@/domain/arrange/roomMoves';
 import type { Placement, Point } from '@/domain/geometry';
 import { countOpenings, MAX_OPENING_COUNT } from '@/domain/rooms/measurements';
-import { setOpeningCounts } from '@/domain/rooms/openings';
+import { setOpeningCounts, type OpeningKind } from '@/domain/rooms/openings';
 import { useHomeDatabase } from '@/hooks/records';
 import type { RoomPatch } from '@/services/arrange/editFloor';
 import { showToast } from '@/stores/toastStore';
@@ -18,7 +18,7 @@ export interface ArrangeActions {
   nudgeRoom: (roomId: string, direction: Point) => void;
   turnRoom: (roomId: string, angleDeg: number) => void;
   /** Resolves to the new opening's id, or null when none was added. */
-  addOpening: (roomId: string, kind: Opening['kind']) => Promise<string | null>;
+  addOpening: (roomId: string, kind: OpeningKind) => Promise<string | null>;
   /** `edit` returns null to remove the opening. */
   editOpening: (
     roomId: string,

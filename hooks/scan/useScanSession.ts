@@ -2,7 +2,7 @@ import { useCallback, useEffect, useReducer, type Dispatch, type RefObject } fro
 import { AppState } from 'react-native';
 
 import type { CaptureHandle, RoomScanner } from '@/adapters/roomScanner';
-import { buildScannedRoom } from '@/domain/scan/buildScannedRoom';
+import { assertReadyToFinish, buildScannedRoom } from '@/domain/scan/buildScannedRoom';
 import { ScanError } from '@/domain/scan/capture';
 import { parseRoomPlan, readRoomPlanCapture } from '@/domain/scan/parseRoomPlan';
 import { NEW_SCAN_SESSION, reduceScanSession, type ScanEvent, type ScanSession } from '@/domain/scan/scanSession';
@@ -40,13 +40,11 @@ export function useScanSession({ method }: RoomScanner, captureRef: RefObject<Ca
   }, []);
 
   async function buildRoom(): Promise<void> {
+    if (method !== 'automatic') return dispatch({ type: 'built', scanned: buildScannedRoom(session.capture) });
     // Checking the live capture first lets the resident continue an incomplete one.
-    let scanned = buildScannedRoom(session.capture);
-    if (method === 'automatic') {
-      dispatch({ type: 'buildStarted' });
-      scanned = parseRoomPlan(await captureRef.current?.finishRoom());
-    }
-    dispatch({ type: 'built', scanned });
+    assertReadyToFinish(session.capture);
+    dispatch({ type: 'buildStarted' });
+    dispatch({ type: 'built', scanned: parseRoomPlan(await captureRef.current?.finishRoom()) });
   }
 
   return {

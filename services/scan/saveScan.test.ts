@@ -1,5 +1,5 @@
 import { SAMPLE_KITCHEN, SAMPLE_LIVING_ROOM } from '@/demo/scan/sampleCaptures';
-import { encodeRoomPlan } from '@/demo/scan/syntheticRoom';
+import { createPassage, createSegment, encodeRoomPlan } from '@/demo/scan/syntheticRoom';
 import { isOverlapping } from '@/domain/arrange/roomMoves';
 import { isItemInsideRoom } from '@/domain/furniture/placement';
 import { convertToFloorPoint, getDistance, getDistanceToSegment, getRoomWalls } from '@/domain/geometry';
@@ -15,6 +15,9 @@ import { saveRescan, saveScan } from './saveScan';
 
 const livingRoom = parseRoomPlan(encodeRoomPlan(SAMPLE_LIVING_ROOM.capture));
 const kitchen = parseRoomPlan(encodeRoomPlan(SAMPLE_KITCHEN.capture));
+const roomWithPassage = parseRoomPlan(
+  encodeRoomPlan({ ...SAMPLE_LIVING_ROOM.capture, passages: [createPassage(createSegment(1, 4.8, 2, 4.8))] }),
+);
 const SAMPLE_WALL_THICKNESS_M = 0.12;
 
 function createReview(scanned, changes = {}, items = []) {
@@ -44,6 +47,16 @@ describe('saveScan', () => {
       rotationDeg: 0,
       floorPolygon: null,
     });
+  });
+
+  test('a passage is stored beside the windows and doors', async () => {
+    const { room } = await saveScan(database, createReview(roomWithPassage), null);
+    expect(room.openings.map(({ kind }) => kind)).toEqual(['window', 'window', 'door', 'passage']);
+  });
+
+  test('a door that the resident adds to the count takes a passage of its size', async () => {
+    const { room } = await saveScan(database, createReview(roomWithPassage, { doorCount: 2 }), null);
+    expect(room.openings.at(-1)).toMatchObject({ ...roomWithPassage.passages[0], kind: 'door' });
   });
 
   test('corrected sizes and counts replace the measured ones', async () => {

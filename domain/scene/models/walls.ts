@@ -21,6 +21,7 @@ const SLAB_MARGIN_M = 0.09;
 export const PANE_WIDTH_M = 0.62;
 const SKIRTING = { heightM: 0.11, depthM: 0.02 };
 const FRAME_WIDTH_M = 0.05;
+const THRESHOLD_HEIGHT_M = 0.025;
 const MINIMUM_LINTEL_M = 0.08;
 
 export function convertToRange({ startM, endM }: Span): Range {
@@ -79,7 +80,7 @@ export function createWindow(
 function createDoor(run: WallRun, x: Range, topM: number, isCut: boolean): Part[] {
   const liningY = insetRange(run.y, -0.025);
   const parts = [
-    createBox(materials.lightWood, x, liningY, [0, 0.025]),
+    createBox(materials.lightWood, x, liningY, [0, THRESHOLD_HEIGHT_M]),
     ...getRangeEnds(insetRange(x, -0.03), 0.07).map((jamb) =>
       createBox(materials.trim, jamb, liningY, [0, topM + 0.015]),
     ),
@@ -104,12 +105,20 @@ function createDoor(run: WallRun, x: Range, topM: number, isCut: boolean): Part[
   ];
 }
 
+/** A threshold, or the wall under a hatch. */
+function createPassageBase(run: WallRun, x: Range, sillM: number): Part[] {
+  return sillM > 0
+    ? createInfill(x, run.y, [0, sillM], materials.trim)
+    : [createBox(materials.lightWood, x, run.y, [0, THRESHOLD_HEIGHT_M])];
+}
+
 function createFullOpening(run: WallRun, opening: WallOpening): Part[] {
   const x = convertToRange(opening);
   const topM = Math.min(opening.topM, run.heightM - MINIMUM_LINTEL_M);
   const bottomM = Math.min(opening.bottomM, topM / 1.2);
   const lintel = createInfill(x, run.y, [topM, run.heightM], materials.wallTop);
   if (opening.kind === 'door') return [...lintel, ...createDoor(run, x, topM, false)];
+  if (opening.kind === 'passage') return [...lintel, ...createPassageBase(run, x, bottomM)];
   return [
     ...lintel,
     ...createInfill(x, run.y, [0, bottomM]),
@@ -126,6 +135,7 @@ function createFullOpening(run: WallRun, opening: WallOpening): Part[] {
 function createCutOpening(run: WallRun, opening: WallOpening, cutHeightM: number): Part[] {
   const x = convertToRange(opening);
   if (opening.kind === 'door') return createDoor(run, x, cutHeightM, true);
+  if (opening.kind === 'passage') return createPassageBase(run, x, Math.min(opening.bottomM, cutHeightM));
   const sillM = Math.min(opening.bottomM, cutHeightM - 0.06);
   return [
     ...createInfill(x, run.y, [0, sillM], materials.trim),

@@ -13,7 +13,7 @@ const openingSizeSchema = z.number().positive().max(100);
 const openingSchema = z
   .object({
     id: idSchema,
-    kind: z.enum(['window', 'door']),
+    kind: z.enum(['window', 'door', 'passage']),
     widthM: openingSizeSchema,
     heightM: openingSizeSchema,
     x: coordinateSchema,
