@@ -4,6 +4,7 @@ import type { Response } from 'express';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 
 import { createOpenAiLanguageModel } from '../src/adapters/openAiLanguageModel.js';
+import { buildChatSummary } from './support/factories.js';
 import { replyWithJson, replyWithMessage, startFakeModelServer } from './support/fakeModelServer.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -15,18 +16,8 @@ afterAll(async () => {
   await server.close();
 });
 
-const room = { id: randomUUID(), name: 'Kitchen', floor: 0, widthM: 4, lengthM: 3, heightM: null, areaM2: 12 };
-const summary = {
-  today: '2027-01-12',
-  countryCode: 'GB',
-  buildYear: null,
-  energyLabel: null,
-  totals: { roomCount: 1, windowCount: 2, doorCount: 1, areaM2: 12, fixtureCount: 0, applianceCount: 0 },
-  rooms: [{ ...room, windowCount: 2, doorCount: 1 }],
-  fixtures: [],
-  appliances: [],
-  upcomingReminders: [],
-};
+const summary = buildChatSummary();
+const room = summary.rooms[0]!;
 
 type Resident = Awaited<ReturnType<typeof server.signIn>>;
 

@@ -7,7 +7,7 @@ import { afterAll, afterEach, expect, it } from 'vitest';
 
 import { createApiClient } from './support/apiClient.js';
 import { buildChange, buildRoom, createPng } from './support/factories.js';
-import { SOURCE_ARGUMENTS, startServerProcess } from './support/serverProcess.js';
+import { MEMORY_CAPPED_ARGUMENTS, startServerProcess } from './support/serverProcess.js';
 import { startTestServer } from './support/testServer.js';
 
 const MEGABYTE = 1024 * 1024;
@@ -16,7 +16,7 @@ const oversizedImage = await createPng(10_000, 10_000);
 const server = await startTestServer();
 const instance = await startServerProcess(
   { DATABASE_URL: server.databaseUrl, SMTP_URL: server.smtp.url, ...server.storage.environment },
-  ['--max-old-space-size=256', ...SOURCE_ARGUMENTS],
+  MEMORY_CAPPED_ARGUMENTS,
 );
 const { token, homeId } = await server.signIn();
 const api = createApiClient(instance.url, token);

@@ -47,3 +47,18 @@ export function createPdf(byteCount = 100) {
   content.write('%PDF-1.7\n');
   return content;
 }
+
+export function buildChatSummary() {
+  const room = { id: randomUUID(), name: 'Kitchen', floor: 0, widthM: 4, lengthM: 3, heightM: null, areaM2: 12 };
+  return {
+    today: '2027-01-12',
+    countryCode: 'GB',
+    buildYear: null,
+    energyLabel: null,
+    totals: { roomCount: 1, windowCount: 2, doorCount: 1, areaM2: 12, fixtureCount: 0, applianceCount: 0 },
+    rooms: [{ ...room, windowCount: 2, doorCount: 1 }],
+    fixtures: [],
+    appliances: [],
+    upcomingReminders: [],
+  };
+}

@@ -6,6 +6,7 @@ import { fileURLToPath } from 'node:url';
 const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
 export const SOURCE_ARGUMENTS = ['--import', 'tsx', 'src/main.ts'];
+export const MEMORY_CAPPED_ARGUMENTS = ['--max-old-space-size=256', ...SOURCE_ARGUMENTS];
 
 /** Runs the production entry point on a free port, with no settings but `environment`. Rejects if it exits instead. */
 export async function startServerProcess(environment: Record<string, string>, nodeArguments = SOURCE_ARGUMENTS) {
