@@ -50,6 +50,13 @@ export async function enqueueRecordsWithFiles(orm: Orm): Promise<void> {
     select id, data from ${records} where file_urls is not null and deleted_at is null`);
 }
 
+/** Returns the number of entries that still had one of `sequences`. */
+export async function deleteEntries(orm: Orm, sequences: number[]): Promise<number> {
+  await orm.run(sql`delete from ${outbox} where sequence in ${toSqlSet(sequences)}`);
+  const [row] = await orm.values<[number]>(sql`select changes()`);
+  return row?.[0] ?? 0;
+}
+
 export async function listPendingRecordIds(orm: Orm): Promise<string[]> {
   const rows = await orm.select({ recordId: outbox.recordId }).from(outbox);
   return rows.map((row) => row.recordId);

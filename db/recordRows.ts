@@ -26,10 +26,12 @@ export async function writeRecords(orm: Orm, changes: RecordChange[]): Promise<v
     const storedFileUrls = fileUrls.length > 0 ? fileUrls : null;
     return [record.id, type, roomId, fieldValue, sortKey, searchText, storedFileUrls, record.deletedAt, record];
   });
+  // Without `materialized`, json_each serializes `value` again for each column.
   await orm.run(sql`
+    with change as materialized (select value from json_each(${JSON.stringify(rows)}))
     insert or replace into ${records}
       (id, type, room_id, field_value, sort_key, search_text, file_urls, deleted_at, data)
     select
       value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7, value ->> 8
-    from json_each(${JSON.stringify(rows)})`);
+    from change`);
 }

@@ -7,6 +7,7 @@ import type { RecordChange } from '@/types/records';
 import { createKeyValues } from './keyValues';
 import {
   countOutboxEntries,
+  deleteEntries,
   discardEntry,
   enqueueAllRecords,
   enqueueRecordsWithFiles,
@@ -50,6 +51,8 @@ export interface PushOutcome {
   rejections: { sequence: number; code: string }[];
   /** The versions that the server kept instead of the pushed ones. */
   serverChanges: RecordChange[];
+  /** The part of the server's changes that consists of the pushed records alone. */
+  cursorRange?: components['schemas']['CursorRange'];
 }
 
 /** The sync engine's side of the database. Each method is one transaction. */
@@ -57,6 +60,7 @@ export interface SyncStore {
   getState(): SyncState;
   getSummary(): Promise<{ pendingCount: number; rejectedRecords: RejectedRecord[] }>;
   listReadyEntries(query: OutboxQuery): Promise<OutboxEntry[]>;
+  /** Also moves the cursor past the pushed records, when a pull would return nothing else. */
   applyPushOutcome(outcome: PushOutcome): Promise<void>;
   /** Stores the page with its cursor. On a new epoch, every record becomes pending first. */
   applyPullPage(page: PullPage, clockSample: ClockSample): Promise<void>;
@@ -75,6 +79,11 @@ async function storeRejections({ orm }: WriteContext, rejections: PushOutcome['r
     from json_each(${JSON.stringify(rejections)}) as rejection where sequence = rejection.value ->> 'sequence'`);
 }
 
+async function storeState(context: WriteContext, state: SyncState): Promise<SyncState> {
+  await createKeyValues(createTransactionScope(context)).set(STATE_KEY, state);
+  return state;
+}
+
 export async function openSyncStore(scope: Scope): Promise<SyncStore> {
   let state = (await createKeyValues(scope).get<SyncState>(STATE_KEY)) ?? INITIAL_STATE;
 
@@ -89,13 +98,18 @@ export async function openSyncStore(scope: Scope): Promise<SyncStore> {
 
     listReadyEntries: (query) => scope.read((orm) => listReadyEntries(orm, query)),
 
-    applyPushOutcome: ({ settledSequences, rejections, serverChanges }) =>
-      scope.write(async (context) => {
-        await context.orm.run(sql`delete from ${outbox} where sequence in ${toSqlSet(settledSequences)}`);
+    async applyPushOutcome({ settledSequences, rejections, serverChanges, cursorRange }) {
+      state = await scope.write(async (context) => {
+        const deletedCount = await deleteEntries(context.orm, settledSequences);
         await storeRejections(context, rejections);
         await mergeServerRecords(context, serverChanges);
         context.reportChange([], 'sync');
-      }),
+        // After an edit or a discard during the push, the device no longer has the version that the server stored.
+        const hasPushedVersions = deletedCount === settledSequences.length;
+        if (!hasPushedVersions || cursorRange?.before !== state.cursor) return state;
+        return storeState(context, { ...state, cursor: cursorRange.after });
+      });
+    },
 
     async applyPullPage(page, clockSample) {
       const isNewEpoch = state.epoch !== null && state.epoch !== page.epoch;
@@ -107,15 +121,14 @@ export async function openSyncStore(scope: Scope): Promise<SyncStore> {
         clockOffsetMs: updateClockOffset(state.clockOffsetMs, clockSample),
         lastSyncedAt: page.hasMore ? state.lastSyncedAt : page.serverTime,
       };
-      await scope.write(async (context) => {
+      state = await scope.write(async (context) => {
         if (isNewEpoch) await enqueueAllRecords(context.orm);
         await mergeServerRecords(context, page.changes);
         // The backup may hold a later version of a record but lack its file, which only this device has.
         if (isRecovering && !page.hasMore) await enqueueRecordsWithFiles(context.orm);
         if (isRecovering) context.reportChange([], 'sync');
-        await createKeyValues(createTransactionScope(context)).set(STATE_KEY, nextState);
+        return storeState(context, nextState);
       });
-      state = nextState;
     },
 
     clearRejection: (recordId) =>

@@ -218,6 +218,32 @@ describe('the room limit', () => {
   });
 });
 
+describe("a push's cursor range", () => {
+  const NULL_FIELDS = { roomId: null, deletedAt: null, isDerived: false };
+  const buildCompleteChange = () =>
+    buildChange('fixture', homeId, { ...NULL_FIELDS, kind: 'other', note: 'Tap', position: null, photoUrl: null });
+
+  async function getCursorRange(...changes: object[]) {
+    return (await resident.api.post('/sync/push').send({ changes }).expect(200)).body.cursorRange;
+  }
+
+  it('spans the cursors before and after the push', async () => {
+    const before = (await resident.pull()).cursor;
+    const cursorRange = await getCursorRange(buildCompleteChange(), buildCompleteChange());
+    expect(cursorRange).toEqual({ before, after: (await resident.pull()).cursor });
+  });
+
+  it('is absent when a default was added to a record', async () => {
+    expect(await getCursorRange(buildCompleteChange(), buildRoom(homeId))).toBeUndefined();
+  });
+
+  it('is absent when nothing was stored', async () => {
+    const change = buildCompleteChange();
+    await resident.push(change);
+    expect(await getCursorRange(change)).toBeUndefined();
+  });
+});
+
 describe('another account', () => {
   let room: ReturnType<typeof buildRoom>;
   let other: TestResident;

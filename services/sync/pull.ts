@@ -1,6 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
-import type { SyncStore } from '@/db/syncStore';
+import type { PullPage, SyncStore } from '@/db/syncStore';
+import type { ClockSample } from '@/domain/clockOffset';
 
 import { fetchPullPage } from './syncApi';
 
@@ -12,21 +13,33 @@ export interface PullContext {
   onPageApplied(recordCount: number): void;
 }
 
-/** Applies pages until the server has no more. */
-export async function pullChanges({
-  api,
-  syncStore,
-  signal,
-  getDeviceTimeMs,
-  onPageApplied,
-}: PullContext): Promise<void> {
-  let hasMore = true;
-  while (hasMore) {
-    const requestTimeMs = getDeviceTimeMs();
-    const page = await fetchPullPage(api, syncStore.getState().cursor, signal);
-    const clockSample = { serverTimeMs: Date.parse(page.serverTime), requestTimeMs, responseTimeMs: getDeviceTimeMs() };
-    await syncStore.applyPullPage(page, clockSample);
-    onPageApplied(page.changes.length);
-    hasMore = page.hasMore;
+interface TimedPage {
+  page: PullPage;
+  clockSample: ClockSample;
+}
+
+async function fetchPage({ api, signal, getDeviceTimeMs }: PullContext, cursor: string | null): Promise<TimedPage> {
+  const requestTimeMs = getDeviceTimeMs();
+  const page = await fetchPullPage(api, cursor, signal);
+  const clockSample = { serverTimeMs: Date.parse(page.serverTime), requestTimeMs, responseTimeMs: getDeviceTimeMs() };
+  return { page, clockSample };
+}
+
+async function applyPage({ syncStore, onPageApplied }: PullContext, { page, clockSample }: TimedPage): Promise<void> {
+  await syncStore.applyPullPage(page, clockSample);
+  onPageApplied(page.changes.length);
+}
+
+/** Applies pages until the server has no more. The next page downloads while the current one is stored. */
+export async function pullChanges(context: PullContext): Promise<void> {
+  let current = await fetchPage(context, context.syncStore.getState().cursor);
+  while (current.page.hasMore) {
+    const download = fetchPage(context, current.page.cursor);
+    const write = applyPage(context, current);
+    // A failure of one waits for the other, so that neither outlasts the run.
+    await Promise.allSettled([download, write]);
+    await write;
+    current = await download;
   }
+  await applyPage(context, current);
 }

@@ -9,21 +9,21 @@ const PUSH_TIMEOUT_MS = 60_000;
 /** A page has up to 5 MB. */
 const PULL_TIMEOUT_MS = 120_000;
 
-export type PushResult = components['schemas']['PushResult'];
+export type PushResponse = components['schemas']['PushResponse'];
 
 /** Returns one result per change, in the same order. */
 export async function postChanges(
   api: AxiosInstance,
   changes: RecordChange[],
   signal: AbortSignal,
-): Promise<PushResult[]> {
+): Promise<PushResponse> {
   const body = { changes: changes.map(({ type, record }) => ({ type, record })) };
-  const { data } = await api.post<Partial<components['schemas']['PushResponse']> | null>('/sync/push', body, {
+  const { data } = await api.post<PushResponse | null>('/sync/push', body, {
     signal,
     timeout: PUSH_TIMEOUT_MS,
   });
   if (data?.results?.length !== changes.length) throw createInvalidResponseError('/sync/push');
-  return data.results;
+  return data;
 }
 
 export async function fetchPullPage(api: AxiosInstance, cursor: string | null, signal: AbortSignal): Promise<PullPage> {

@@ -5,7 +5,7 @@ const MAX_NOTE_LENGTH = 10_000;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_AMOUNT = 1e12;
 
-/** PostgreSQL's text and jsonb types store neither NUL nor an unpaired surrogate. */
+/** PostgreSQL's text type and JSON operators accept neither NUL nor an unpaired surrogate. */
 const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
 
 export function defineText(maxLength: number): z.ZodString {

@@ -60,6 +60,12 @@ export const addRoom: Operation = ({ database, label }) =>
 export const addReminder: Operation = ({ database, label }) =>
   createReminder(database, { ...REMINDER_INPUT, title: label });
 
+/** Together they exceed one push request, so the edits that follow travel in a concurrent one. */
+const addLongNotes: Operation = ({ database }) => {
+  const fields = buildFields('fixture', { note: '語'.repeat(10_000) });
+  return database.repositories.fixture.createMany(Array.from({ length: 9 }, () => ({ fields })));
+};
+
 /** What a resident does. An operation that is listed twice is twice as frequent. */
 export const OPERATIONS: Operation[] = [
   addRoom,
@@ -68,6 +74,7 @@ export const OPERATIONS: Operation[] = [
   rescanRoom,
   rescanRoom,
   withRecord('room', ({ id }, { database }) => deleteRoom(database, id, 'move')),
+  addLongNotes,
   addReminder,
   completeReminder,
   completeReminder,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 
 import axios, { type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
@@ -38,11 +39,29 @@ function createEventSource<Value>() {
   };
 }
 
+/** A phone runs SQLite on another thread, so requests and responses make progress between two statements. */
+function createAsynchronousSqlite(): SqliteAdapter {
+  const sqlite = createTestSqlite();
+  return {
+    ...sqlite,
+    async openDatabase(name) {
+      const connection = await sqlite.openDatabase(name);
+      return {
+        ...connection,
+        async execute(sql, parameters) {
+          await setImmediate();
+          return connection.execute(sql, parameters);
+        },
+      };
+    },
+  };
+}
+
 /** The app's database and services for one signed-in device. Sync runs on `sync.syncNow()`, or after `sync.start()`. */
 export async function createTestDevice(
   server: Pick<TestServer, 'baseUrl'>,
   session: Session,
-  { clockSkewMs = 0, sqlite = createTestSqlite() }: TestDeviceOptions = {},
+  { clockSkewMs = 0, sqlite = createAsynchronousSqlite() }: TestDeviceOptions = {},
 ) {
   const sendOverHttp = axios.getAdapter('http');
   const connectivityEvents = createEventSource<boolean>();

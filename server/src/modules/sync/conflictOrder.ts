@@ -1,6 +1,6 @@
 import type { BaseRecord } from './records/common.js';
 
-/** jsonb does not keep the order of keys. */
+/** The order of keys is not part of the content. */
 function serializeWithSortedKeys(record: BaseRecord): string {
   return JSON.stringify(record, (_key, value: unknown) =>
     typeof value === 'object' && value !== null && !Array.isArray(value)

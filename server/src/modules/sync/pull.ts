@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/database.js';
 import { createAccountDeletedError } from '../account/errors.js';
+import { formatCursor, parseCursor } from './cursor.js';
 import type { Change } from './records/index.js';
 import { MAX_PULL_RECORDS, MAX_SYNC_BYTES, type PullResponse } from './schemas.js';
 import { homes, records } from './tables.js';
@@ -9,9 +10,9 @@ import { homes, records } from './tables.js';
 /** A home without newer records yields one row whose `version`, `type` and `record` are null. */
 type PageRow = Change & { epoch: string; homeVersion: string; version: string | null };
 
-/** `cursor` is `<epoch>.<version>`. One that this database did not issue pulls from the start. */
-export async function pullChanges(database: Queryable, homeId: string, cursor = '.0'): Promise<PullResponse> {
-  const [cursorEpoch, cursorVersion] = cursor.split('.');
+/** A cursor that this database did not issue pulls from the start. */
+export async function pullChanges(database: Queryable, homeId: string, since?: string): Promise<PullResponse> {
+  const cursor = parseCursor(since);
   // One statement reads the counter and the page from one snapshot. With a constant limit, a planner that
   // underestimates the home's size sorts all remaining records for each page; the subquery makes it follow the index.
   const { rows } = await database.execute<PageRow>(sql`
@@ -21,7 +22,7 @@ export async function pullChanges(database: Queryable, homeId: string, cursor = 
       select version, type, data, sum(byte_count) over (order by version) - byte_count as preceding_byte_count
       from ${records}
       where home_id = ${homeId} and version > case
-        when home.epoch::text = ${cursorEpoch} and home.version >= ${cursorVersion}::bigint then ${cursorVersion}::bigint
+        when home.epoch::text = ${cursor.epoch} and home.version >= ${cursor.version}::bigint then ${cursor.version}::bigint
         else 0
       end
       order by version
@@ -35,7 +36,7 @@ export async function pullChanges(database: Queryable, homeId: string, cursor = 
   const lastVersion = lastRow.version ?? lastRow.homeVersion;
   return {
     changes: lastRow.version === null ? [] : rows.map(({ type, record }) => ({ type, record })),
-    cursor: `${lastRow.epoch}.${lastVersion}`,
+    cursor: formatCursor({ epoch: lastRow.epoch, version: lastVersion }),
     epoch: lastRow.epoch,
     hasMore: lastVersion !== lastRow.homeVersion,
     serverTime: new Date().toISOString(),

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { Database, Queryable } from '../../db/database.js';
 import { markFilesReferenced } from '../files/repository.js';
 import { compareVersions } from './conflictOrder.js';
@@ -7,7 +9,7 @@ import { PUSH_RULES, type PushRule } from './pushRules.js';
 import type { Change, SyncRecord } from './records/index.js';
 import { MAX_ROOMS_PER_HOME } from './records/room.js';
 import { findChanges, listRecords, storeChanges } from './repository.js';
-import type { PushResult } from './schemas.js';
+import type { PushResponse, PushResult } from './schemas.js';
 import { createChangeValidator, type UnvalidatedChange } from './validation.js';
 
 type Outcome = Omit<PushResult, 'id'>;
@@ -72,22 +74,26 @@ function applyChange(state: PushState, change: Change): Outcome {
 }
 
 /** Applies `changes` in order, in one transaction, and returns one result for each. */
-export function pushChanges(database: Database, homeId: string, changes: UnvalidatedChange[]): Promise<PushResult[]> {
+export function pushChanges(database: Database, homeId: string, changes: UnvalidatedChange[]): Promise<PushResponse> {
   const validateChange = createChangeValidator(homeId);
-  const entries = changes.map((change) => ({ id: change.record.id, validated: validateChange(change) }));
+  const entries = changes.map((change) => ({ sent: change.record, validated: validateChange(change) }));
   const validChanges = entries.map((entry) => entry.validated).filter((validated) => 'record' in validated);
+  // Validation adds defaults and removes unknown fields. The sender then has to pull the result.
+  const isStoredAsSent = entries.every(
+    ({ sent, validated }) => !('record' in validated) || isDeepStrictEqual(validated.record, sent),
+  );
 
   return withHomeLock(database, homeId, async (transaction) => {
     const state = await loadPushState(transaction, homeId, validChanges);
     const previous = new Map(state.current);
-    const results = entries.map(({ id, validated }): PushResult =>
+    const results = entries.map(({ sent: { id }, validated }): PushResult =>
       'record' in validated ? { id, ...applyChange(state, validated) } : { id, status: 'rejected', ...validated },
     );
 
-    await storeChanges(transaction, homeId, [...state.accepted.values()]);
+    const cursorRange = await storeChanges(transaction, homeId, [...state.accepted.values()]);
     for (const [id, change] of state.accepted) {
       await getPushRule(change)?.handleStored?.(transaction, change.record, previous.get(id)?.record);
     }
-    return results;
+    return { results, cursorRange: isStoredAsSent ? cursorRange : undefined };
   });
 }

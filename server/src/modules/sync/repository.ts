@@ -1,8 +1,10 @@
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/database.js';
+import { formatCursor } from './cursor.js';
 import { getFileIds } from './fileReferences.js';
 import { type Change, RECORD_SCHEMAS, type RecordByType, type RecordType } from './records/index.js';
+import type { CursorRange } from './schemas.js';
 import { homes, records } from './tables.js';
 
 /** Includes tombstones. */
@@ -38,30 +40,40 @@ export async function listRecords<Type extends RecordType>(
   return rows.map((row) => row.record as RecordByType[Type]);
 }
 
-/** Stores `changes`, whose ids must be distinct, under the home's next versions. Call it under the home's lock. */
-export async function storeChanges(transaction: Queryable, homeId: string, changes: Change[]): Promise<void> {
-  if (changes.length === 0) return;
+/**
+ * Stores `changes`, whose ids must be distinct, under the home's next versions, and returns the cursors around them.
+ * Call it under the home's lock.
+ */
+export async function storeChanges(
+  transaction: Queryable,
+  homeId: string,
+  changes: Change[],
+): Promise<CursorRange | undefined> {
+  if (changes.length === 0) return undefined;
   const rows = changes.map(({ type, record }, index) => ({
     id: record.id,
     type,
     version_offset: index + 1,
-    byte_count: Buffer.byteLength(JSON.stringify(record)),
     file_ids: getFileIds(type, record),
     data: record,
   }));
-  await transaction.execute(sql`
+  const result = await transaction.execute<{ epoch: string; version: string; previousVersion: string }>(sql`
     with home as (
       update ${homes} set version = version + ${rows.length} where id = ${homeId}
-      returning id, version - ${rows.length} as previous_version
+      returning id, epoch, version, version - ${rows.length} as previous_version
+    ), stored as (
+      insert into ${records} (home_id, id, type, version, byte_count, file_ids, data)
+      select home.id, change.id, change.type, home.previous_version + change.version_offset,
+        octet_length(change.data::text), change.file_ids, change.data
+      from home, json_to_recordset(${JSON.stringify(rows)}::json)
+        as change(id uuid, type text, version_offset int, file_ids uuid[], data json)
+      on conflict (home_id, id) do update set
+        type = excluded.type, version = excluded.version, byte_count = excluded.byte_count,
+        file_ids = excluded.file_ids, data = excluded.data
     )
-    insert into ${records} (home_id, id, type, version, byte_count, file_ids, data)
-    select home.id, change.id, change.type, home.previous_version + change.version_offset,
-      change.byte_count, change.file_ids, change.data
-    from home, jsonb_to_recordset(${JSON.stringify(rows)}::jsonb)
-      as change(id uuid, type text, version_offset int, byte_count int, file_ids uuid[], data jsonb)
-    on conflict (home_id, id) do update set
-      type = excluded.type, version = excluded.version, byte_count = excluded.byte_count,
-      file_ids = excluded.file_ids, data = excluded.data`);
+    select epoch, version, previous_version as "previousVersion" from home`);
+  const [home] = result.rows;
+  return home && { before: formatCursor({ ...home, version: home.previousVersion }), after: formatCursor(home) };
 }
 
 /**

@@ -20,9 +20,7 @@ const pushRoute = defineRoute(
     maxBodyBytes: MAX_SYNC_BYTES,
     response: { status: 200, description: 'The result of each change', schema: pushResponseSchema },
   },
-  async ({ context, principal, body }) => ({
-    results: await pushChanges(context.database, principal.homeId, body.changes),
-  }),
+  ({ context, principal, body }) => pushChanges(context.database, principal.homeId, body.changes),
 );
 
 const pullRoute = defineRoute(

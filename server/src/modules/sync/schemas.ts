@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { timestampSchema } from '../../http/fields.js';
+import { CURSOR_PATTERN } from './cursor.js';
 import { RECORD_SCHEMAS } from './records/index.js';
 
 const MAX_PUSH_RECORDS = 500;
@@ -36,9 +37,22 @@ const pushResultSchema = z
 
 export type PushResult = z.output<typeof pushResultSchema>;
 
+const cursorRangeSchema = z.object({ before: z.string(), after: z.string() }).meta({
+  id: 'CursorRange',
+  description:
+    'A pull from `before` to `after` would return only the records of this push, exactly as they were sent. A client whose cursor equals `before` may replace it with `after`.',
+});
+
+export type CursorRange = z.output<typeof cursorRangeSchema>;
+
 export const pushResponseSchema = z
-  .object({ results: z.array(pushResultSchema).meta({ description: 'One result per change, in request order.' }) })
+  .object({
+    results: z.array(pushResultSchema).meta({ description: 'One result per change, in request order.' }),
+    cursorRange: cursorRangeSchema.optional(),
+  })
   .meta({ id: 'PushResponse' });
+
+export type PushResponse = z.output<typeof pushResponseSchema>;
 
 export const pullResponseSchema = z
   .object({
@@ -58,7 +72,7 @@ export type PullResponse = z.output<typeof pullResponseSchema>;
 export const pullQuerySchema = z.object({
   since: z
     .string()
-    .regex(/^[0-9a-f-]{36}\.\d{1,15}$/, 'Not a cursor')
+    .regex(CURSOR_PATTERN, 'Not a cursor')
     .optional()
     .meta({ description: 'The cursor of the previous page. Omit it at first.' }),
 });

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { bigint, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { users } from '../auth/tables.js';
 import type { RecordType, SyncRecord } from './records/index.js';
@@ -28,7 +28,8 @@ export const records = pgTable(
     /** The length of `data` as JSON, which bounds a pull page without reading it. */
     byteCount: integer('byte_count').notNull(),
     fileIds: uuid('file_ids').array().notNull(),
-    data: jsonb('data').$type<SyncRecord>().notNull(),
+    /** json, unlike jsonb, is stored and returned as text, without conversion. */
+    data: json('data').$type<SyncRecord>().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.homeId, table.id] }),
