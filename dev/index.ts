@@ -9,6 +9,7 @@ import { registerApp } from '@/components/layout/AppRoot';
 import { createBrowserAdapters } from './adapters';
 import { fakePushGateway } from './adapters/pushGateway';
 import { createReplayScanner } from './adapters/roomScanner';
+import { emulateFontScale } from './emulateFontScale';
 
 const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '4000';
 
@@ -28,6 +29,8 @@ function createPhoneAdapters(): Adapters {
 if (Platform.OS === 'web') {
   // The end-to-end tests point the preview at their own server.
   const apiUrl = localStorage.getItem('lintel.apiUrl') ?? `http://${location.hostname}:${API_PORT}`;
+  const fontScale = localStorage.getItem('lintel.fontScale');
+  if (fontScale) emulateFontScale(Number(fontScale));
   registerApp({ adapters: createBrowserAdapters(), apiUrl });
 } else {
   // The server runs on the computer that serves the bundle.

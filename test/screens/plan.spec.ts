@@ -1,4 +1,4 @@
-import { createAccount, fillField, openTab, pressButton, startDemo } from '../e2e/support/actions';
+import { createAccount, fillField, openTab, pressBackdrop, pressButton, startDemo } from '../e2e/support/actions';
 import { CALENDAR, chooseCalendar, denyNotifications, setClockToTuesday } from '../e2e/support/planActions';
 import { expect, LONG_NAME, test } from './capture';
 
@@ -8,13 +8,19 @@ test('the plan in the demo', async ({ page, capture }) => {
   await startDemo(page);
   await openTab(page, 'Plan');
   await capture('plan');
+  await page.getByRole('checkbox', { name: 'Done: Recycling bin' }).click();
+  await capture('plan-toast');
+  await pressButton(page, 'Undo');
   await page.getByRole('radio', { name: 'Sunday 17 January' }).click();
   await capture('plan-empty-day');
   await page.getByRole('button', { name: 'Test smoke alarms Hall' }).click();
   await capture('reminder-overdue');
   await pressButton(page, 'Move this date');
   await capture('reminder-move');
-  await page.keyboard.press('Escape');
+  await page.getByLabel('Date', { exact: true }).fill('2027-01-23');
+  await pressBackdrop(page);
+  await capture('sheet-discard');
+  await pressButton(page, 'Discard');
   await pressButton(page, 'More actions');
   await capture('reminder-delete');
   await page.keyboard.press('Escape');

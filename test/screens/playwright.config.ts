@@ -11,6 +11,17 @@ export default defineConfig({
   projects: [
     { name: 'phone', use: { viewport: { width: 393, height: 852 } } },
     { name: 'small', use: { viewport: { width: 320, height: 568 } } },
+    {
+      name: 'large-text',
+      use: {
+        storageState: {
+          cookies: [],
+          origins: [
+            { origin: baseConfig.use?.baseURL ?? '', localStorage: [{ name: 'lintel.fontScale', value: '2' }] },
+          ],
+        },
+      },
+    },
     { name: 'tablet', use: { viewport: { width: 834, height: 1194 } } },
   ],
 });
