@@ -42,12 +42,8 @@ function RequestRow({ request, companyName }: { request: FixRequest; companyName
       subtitle={
         status === 'scheduled' && scheduledAt ? formatAppointment(scheduledAt, timeZone) : (companyName ?? roomName)
       }
-      trailing={
-        <>
-          <PendingIcon recordId={id} />
-          <Tag label={t(`fix.statuses.${status}`)} tone={STATUS_TONES[status]} />
-        </>
-      }
+      tag={<Tag label={t(`fix.statuses.${status}`)} tone={STATUS_TONES[status]} />}
+      trailing={<PendingIcon recordId={id} />}
       onPress={() => router.push(status === 'draft' ? `/fix/new?draftId=${id}` : `/fix/${id}`)}
     />
   );

@@ -23,12 +23,8 @@ export function ApplianceRow({ appliance, roomName }: ApplianceRowProps): ReactE
       title={name}
       subtitle={details.filter(Boolean).join(' · ')}
       icon={getApplianceIcon(name)}
-      trailing={
-        <>
-          {warrantyEnd && <WarrantyTag warrantyEnd={warrantyEnd} />}
-          <PendingIcon recordId={id} />
-        </>
-      }
+      tag={warrantyEnd && <WarrantyTag warrantyEnd={warrantyEnd} />}
+      trailing={<PendingIcon recordId={id} />}
       hasChevron={warrantyEnd === null}
       onPress={() => router.push(`/appliances/${id}`)}
     />

@@ -10,6 +10,7 @@ import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/components/ui/useFontScale';
 import { colors } from '@/config/theme';
 import { type AttachedFile, isImage } from '@/domain/media/fileChecks';
 import { type DraftRecovery, type ImportSource, useFileImport } from '@/hooks/media/useFileImport';
@@ -56,6 +57,10 @@ function AttachedFileRow({ file, onReplace }: { file: AttachedFile; onReplace: (
   const { t } = useTranslation();
   const { open } = useFileSharing(file);
   const [isViewing, setIsViewing] = useState(false);
+  const { isLargeText } = useFontScale();
+  const replaceButton = (
+    <Button isCompact variant="plain" label={t('homeFile.documentForm.replace')} onPress={onReplace} />
+  );
   return (
     <>
       <RowGroup>
@@ -63,9 +68,10 @@ function AttachedFileRow({ file, onReplace }: { file: AttachedFile; onReplace: (
           title={file.fileName}
           subtitle={t('homeFile.documentForm.viewHint')}
           leading={<DocumentThumbnail file={file} />}
-          control={<Button isCompact variant="plain" label={t('homeFile.documentForm.replace')} onPress={onReplace} />}
+          control={!isLargeText && replaceButton}
           onPress={isImage(file) ? () => setIsViewing(true) : open}
         />
+        {isLargeText && replaceButton}
       </RowGroup>
       {isViewing && <ImageViewer title={file.fileName} fileUrls={[file.fileUrl]} onClose={() => setIsViewing(false)} />}
     </>

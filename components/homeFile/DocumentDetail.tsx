@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/components/ui/useFontScale';
 import { formatCalendarDate } from '@/domain/dates';
 import { getSharedFileName } from '@/domain/homeFile/documentForm';
 import { isImage } from '@/domain/media/fileChecks';
@@ -30,6 +31,8 @@ import { UploadStatus } from './UploadStatus';
 export function DocumentDetail({ document }: { document: HomeDocument }): ReactElement {
   const { t } = useTranslation();
   const { id, title, kind, amount, currency, date, createdAt } = document;
+  const { isLargeText } = useFontScale();
+  const buttonClassName = isLargeText ? 'w-full' : 'flex-1';
   const getRoomName = useRoomName();
   const { data: appliance } = useRecord('appliance', document.applianceId);
   const sharing = useFileSharing({ ...document, fileName: getSharedFileName(document) });
@@ -46,8 +49,8 @@ export function DocumentDetail({ document }: { document: HomeDocument }): ReactE
       title={t(kind === 'other' ? 'homeFile.document.title' : `homeFile.kinds.${kind}`)}
       headerAction={<RecordMenu title={title} onEdit={openEditor} onDelete={() => deleteWithUndo(id)} />}
       footer={
-        <View className="flex-row gap-2">
-          <View className="flex-1">
+        <View className="flex-row flex-wrap gap-2">
+          <View className={buttonClassName}>
             <Button
               variant={isImage(document) ? 'primary' : 'secondary'}
               icon="share-outline"
@@ -57,7 +60,7 @@ export function DocumentDetail({ document }: { document: HomeDocument }): ReactE
             />
           </View>
           {!isImage(document) && (
-            <View className="flex-1">
+            <View className={buttonClassName}>
               <Button label={t('homeFile.document.openAction')} isLoading={sharing.isOpening} onPress={sharing.open} />
             </View>
           )}

@@ -2,7 +2,6 @@ import { format } from 'date-fns/format';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppointmentCard } from '@/components/fix/AppointmentCard';
 import { Screen } from '@/components/layout/Screen';
@@ -13,7 +12,6 @@ import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { describeCompany } from '@/domain/inbox/companies';
 import { useCompanyLookup } from '@/hooks/inbox/useCompanies';
 import { useMarkAsRead } from '@/hooks/inbox/useMarkAsRead';
 import { useSenderControl } from '@/hooks/inbox/useSenderControl';
@@ -25,7 +23,7 @@ import { showToast } from '@/stores/toastStore';
 import type { InboxMessage } from '@/types/records';
 
 import { BlockSheet } from './BlockSheet';
-import { CompanyAvatar } from './CompanyAvatar';
+import { CompanyHeader } from './CompanyHeader';
 
 function MessageDetail({ message }: { message: InboxMessage }): ReactElement {
   const { t } = useTranslation();
@@ -55,15 +53,7 @@ function MessageDetail({ message }: { message: InboxMessage }): ReactElement {
       <Text role="heading" variant="title">
         {message.subject}
       </Text>
-      <View className="flex-row items-center gap-3">
-        <CompanyAvatar company={company} />
-        <View className="flex-1">
-          <Text variant="row">{company.name}</Text>
-          <Text variant="caption" color="muted">
-            {describeCompany(company)}
-          </Text>
-        </View>
-      </View>
+      <CompanyHeader company={company} />
       <Card>
         <Text variant="caption" color="muted">
           {format(new Date(message.receivedAt), 'EEEE d MMMM yyyy, HH:mm')}

@@ -56,7 +56,13 @@ export function ImageViewer({ fileUrls, initialIndex = 0, title, onClose, onRemo
       >
         <View className="flex-row items-center gap-3 px-page pb-3">
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          <Text variant="subheading" color="on-dark" numberOfLines={1} className="flex-1 text-center">
+          <Text
+            variant="subheading"
+            color="on-dark"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            className="flex-1 text-center"
+          >
             {title}
           </Text>
           <View className="w-target">

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { DateField } from '@/components/ui/DateField';
 import { SelectField } from '@/components/ui/SelectField';
+import { useFontScale } from '@/components/ui/useFontScale';
 import { describeLead } from '@/domain/reminders/labels';
 import { LEAD_MINUTE_CHOICES } from '@/domain/reminders/reminderForm';
 import type { LocalDateTime } from '@/domain/timeZones';
@@ -17,12 +18,13 @@ interface DateTimeFieldsProps {
 
 export function DateTimeFields({ value, dateError, onChangeDate, onChangeTime }: DateTimeFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useFontScale();
   return (
     <View className="flex-row flex-wrap gap-2.5">
-      <View className="grow-[3] basis-[150px]">
+      <View className="grow-[3]" style={{ flexBasis: 150 * fontScale }}>
         <DateField label={t('plan.form.date')} value={value.date} error={dateError} onChange={onChangeDate} />
       </View>
-      <View className="grow-[2] basis-[110px]">
+      <View className="grow-[2]" style={{ flexBasis: 110 * fontScale }}>
         <DateField mode="time" label={t('plan.form.time')} value={value.time} onChange={onChangeTime} />
       </View>
     </View>

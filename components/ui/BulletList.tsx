@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import type { ColorName } from '@/config/theme';
 
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import type { IconName } from './Icon';
+import { IconText } from './IconText';
 
 interface BulletListProps {
   items: readonly string[];
@@ -17,12 +17,15 @@ export function BulletList({ items, icon, iconColor = 'primary' }: BulletListPro
   return (
     <View className="gap-3">
       {items.map((item, index) => (
-        <View key={index} className="flex-row gap-2.5">
-          <Icon name={icon} color={iconColor} />
-          <Text color="secondary" className="flex-1">
-            {item}
-          </Text>
-        </View>
+        <IconText
+          key={index}
+          icon={icon}
+          iconSize={20}
+          iconColor={iconColor}
+          variant="body"
+          color="secondary"
+          text={item}
+        />
       ))}
     </View>
   );

@@ -5,9 +5,12 @@ import { useHaptics } from '@/hooks/useHaptics';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useFontScale } from './useFontScale';
 
 /** Extends the 38-point chip to a 44-point target. */
 const HIT_SLOP = { top: 3, bottom: 3 };
+/** In points at the default text size. */
+const MAX_LABEL_WIDTH = 250;
 
 interface ChipProps {
   label: string;
@@ -21,6 +24,7 @@ interface ChipProps {
 
 export function Chip({ label, onPress, icon, trailingIcon, isSelected, isDisabled = false }: ChipProps): ReactElement {
   const haptics = useHaptics();
+  const { fontScale, isLargeText } = useFontScale();
   const color = isSelected ? 'primary' : 'ink';
   const toneClassName = isSelected ? 'border-primary-outline bg-primary-tint' : 'border-border bg-inset';
   return (
@@ -34,11 +38,17 @@ export function Chip({ label, onPress, icon, trailingIcon, isSelected, isDisable
         haptics.playSelection();
         onPress();
       }}
-      className={`min-h-chip min-w-target max-w-[280px] flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 active:bg-track ${toneClassName}`}
+      className={`min-h-chip min-w-target max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 active:bg-track ${toneClassName}`}
       style={{ opacity: isDisabled ? 0.5 : 1 }}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="control" color={color} numberOfLines={1} className="shrink">
+      <Text
+        variant="control"
+        color={color}
+        numberOfLines={isLargeText ? 2 : 1}
+        className="shrink py-0.5"
+        style={{ maxWidth: MAX_LABEL_WIDTH * fontScale }}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}

@@ -56,7 +56,7 @@ export function DateField({ mode = 'date', value, onChange, onClear, ...field }:
           </View>
         </DatePicker>
         {isClearable && (
-          <View className="absolute right-0.5 top-0.5">
+          <View className="absolute right-0.5 h-full justify-center">
             <IconButton
               icon="close"
               variant="plain"

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { Icon } from './Icon';
+import { IconText } from './IconText';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -20,11 +20,8 @@ export function getFieldBoxClassName({ hasError = false, isFocused = false }): s
 export function FieldError({ message }: { message: string }): ReactElement {
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
-    <View role="alert" className="flex-row gap-1.5 pl-1">
-      <Icon name="alert-circle" size={16} color="danger" />
-      <Text variant="caption" color="danger" className="flex-1">
-        {message}
-      </Text>
+    <View role="alert" className="pl-1">
+      <IconText icon="alert-circle" iconSize={16} variant="caption" color="danger" text={message} />
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import type { Tone } from './tones';
+import { useFontScale } from './useFontScale';
 
 export interface RowContentProps {
   title: string;
@@ -16,9 +17,10 @@ export interface RowContentProps {
   tone?: Tone;
   /** Replaces the icon tile, for example with a thumbnail. */
   leading?: ReactNode;
-  /** Text at the end of the row, such as an amount. */
+  /** Text at the end of the row, such as an amount. With large text it moves under the title, as `tag` does. */
   value?: string;
-  /** Non-interactive content at the end of the row, such as a Tag. */
+  tag?: ReactNode;
+  /** An icon or indicator at the end of the row. */
   trailing?: ReactNode;
 }
 
@@ -32,26 +34,35 @@ export function RowContent({
   tone,
   leading,
   value,
+  tag,
   trailing,
 }: RowContentProps): ReactElement {
+  const { fontScale, isLargeText } = useFontScale();
+  const details = (
+    <>
+      {value ? (
+        <Text variant="row" className={isLargeText ? '' : 'max-w-[55%] text-right'}>
+          {value}
+        </Text>
+      ) : null}
+      {tag}
+    </>
+  );
   return (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View className="flex-1">
-        <Text variant="row" color={titleColor} numberOfLines={3}>
+        <Text variant="row" color={titleColor} numberOfLines={Math.ceil(3 * fontScale)}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="muted" numberOfLines={4}>
+          <Text variant="caption" color="muted" numberOfLines={Math.ceil(4 * fontScale)}>
             {subtitle}
           </Text>
         ) : null}
+        {isLargeText && (value || tag) ? <View className="items-start gap-1 pt-1">{details}</View> : null}
       </View>
-      {value ? (
-        <Text variant="row" className="max-w-[55%] text-right">
-          {value}
-        </Text>
-      ) : null}
+      {!isLargeText && details}
       {trailing}
     </>
   );
@@ -59,14 +70,14 @@ export function RowContent({
 
 interface ListRowProps extends RowContentProps {
   onPress?: () => void;
-  /** By default, a pressable row without `value` or `trailing` has one. */
+  /** By default, a pressable row without `value`, `tag` or `trailing` has one. */
   hasChevron?: boolean;
   /** A separate control beside the pressable area, such as a checkbox. */
   control?: ReactNode;
 }
 
 export function ListRow({ onPress, hasChevron, control, ...content }: ListRowProps): ReactElement {
-  const isChevronVisible = hasChevron ?? (!content.value && !content.trailing && !control);
+  const isChevronVisible = hasChevron ?? (!content.value && !content.tag && !content.trailing && !control);
   return (
     <View className="flex-row items-center">
       {onPress ? (

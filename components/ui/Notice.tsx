@@ -4,8 +4,10 @@ import { Pressable, View } from 'react-native';
 import { colors } from '@/config/theme';
 
 import { Icon, type IconName } from './Icon';
+import { IconText } from './IconText';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
+import { useFontScale } from './useFontScale';
 import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 interface NoticeProps {
@@ -18,13 +20,14 @@ interface NoticeProps {
 /** An inline message on a tint: muted for offline, warning for a refused permission, danger for a failure. */
 export function Notice({ message, icon, tone = 'muted', action }: NoticeProps): ReactElement {
   const { foreground, background } = TONES[tone];
+  const { isLargeText } = useFontScale();
   const isFailure = tone === 'danger';
   useVoiceOverAnnouncement(isFailure ? message : null);
   return (
     <View
       role={isFailure ? 'alert' : 'status'}
       aria-live="polite"
-      className="min-h-target flex-row items-center gap-2.5 rounded-field px-3.5"
+      className={`min-h-target flex-row items-center gap-x-2.5 rounded-field px-3.5 ${isLargeText ? 'flex-wrap' : ''}`}
       style={{ backgroundColor: colors[background] }}
     >
       <Icon
@@ -39,7 +42,7 @@ export function Notice({ message, icon, tone = 'muted', action }: NoticeProps): 
         <Pressable
           role="button"
           onPress={() => action.onPress()}
-          className="min-h-target min-w-target max-w-[40%] items-end justify-center active:opacity-60"
+          className={`min-h-target min-w-target items-end justify-center active:opacity-60 ${isLargeText ? 'w-full' : 'max-w-[40%]'}`}
         >
           <Text variant="emphasis" color={foreground} className="text-right underline">
             {action.label}
@@ -53,13 +56,8 @@ export function Notice({ message, icon, tone = 'muted', action }: NoticeProps): 
 /** A quiet line with a small icon, such as a privacy reassurance under a list. */
 export function Footnote({ icon, message }: { icon: IconName; message: string }): ReactElement {
   return (
-    <View className="flex-row gap-1.5 pl-1">
-      <View className="pt-px">
-        <Icon name={icon} size={15} color="muted" />
-      </View>
-      <Text variant="caption" color="muted" className="flex-1">
-        {message}
-      </Text>
+    <View className="pl-1">
+      <IconText icon={icon} iconSize={15} variant="caption" color="muted" text={message} />
     </View>
   );
 }

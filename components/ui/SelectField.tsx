@@ -28,7 +28,7 @@ export function SelectField<Value>({ options, value, onChange, ...field }: Selec
         onPress={() => setIsOpen(true)}
         className={`py-2 active:bg-inset ${getFieldBoxClassName({ hasError: Boolean(field.error) })}`}
       >
-        <Text color={selectedOption ? 'ink' : 'muted'} numberOfLines={2} className="flex-1">
+        <Text color={selectedOption ? 'ink' : 'muted'} numberOfLines={3} className="flex-1">
           {valueLabel}
         </Text>
         <Icon name="chevron-down" size={18} color="muted" />

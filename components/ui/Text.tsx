@@ -3,6 +3,8 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { colors, typography, type ColorName } from '@/config/theme';
 
+import { MAX_FONT_SCALE } from './useFontScale';
+
 export type TextVariant = keyof typeof typography;
 
 interface TextProps extends NativeTextProps {
@@ -16,7 +18,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { hero: 1.2, title
 export function Text({ variant = 'body', color = 'ink', style, ...props }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color] }, style]}
       {...props}
     />

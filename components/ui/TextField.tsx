@@ -5,8 +5,10 @@ import { View } from 'react-native';
 import { Field, getFieldBoxClassName, type FieldProps } from './Field';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
+import { useFontScale } from './useFontScale';
 
-const MULTILINE_STYLE = { minHeight: 110, textAlignVertical: 'top' } as const;
+/** In points at the default text size. */
+const MULTILINE_HEIGHT = 110;
 
 interface TextFieldProps extends FieldProps, TextInputProps {
   /** A unit or currency after the text. */
@@ -25,12 +27,13 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const { fontScale } = useFontScale();
   return (
     <Field label={label} hint={hint} error={error} labelAccessory={labelAccessory}>
       <View className={getFieldBoxClassName({ hasError: Boolean(error), isFocused })}>
         <TextInput
           aria-label={label}
-          style={[inputProps.multiline && MULTILINE_STYLE, style]}
+          style={[inputProps.multiline && { minHeight: MULTILINE_HEIGHT * fontScale, textAlignVertical: 'top' }, style]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

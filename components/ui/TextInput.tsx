@@ -3,6 +3,8 @@ import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputPro
 
 import { colors, typography } from '@/config/theme';
 
+import { MAX_FONT_SCALE } from './useFontScale';
+
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
 }
@@ -26,7 +28,7 @@ export function TextInput({ style, ...props }: TextInputProps): ReactElement {
     <NativeTextInput
       placeholderTextColor={colors.muted}
       cursorColor={colors.primary}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[INPUT_STYLE, style]}
       {...props}
     />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { useHaptics } from '@/hooks/useHaptics';
 
@@ -7,6 +7,7 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import type { Tone } from './tones';
+import { useFontScale } from './useFontScale';
 
 interface TileProps {
   icon: IconName;
@@ -16,9 +17,10 @@ interface TileProps {
   onPress: () => void;
 }
 
-/** Takes half of a `flex-row flex-wrap gap-2.5` parent. */
+/** Takes half of a `flex-row flex-wrap gap-2.5` parent, or all of it with large text. */
 export function Tile({ icon, tone, title, subtitle, onPress }: TileProps): ReactElement {
   const haptics = useHaptics();
+  const { isLargeText } = useFontScale();
   return (
     <Pressable
       role="button"
@@ -26,15 +28,15 @@ export function Tile({ icon, tone, title, subtitle, onPress }: TileProps): React
         haptics.playSelection();
         onPress();
       }}
-      className="grow basis-[45%] rounded-tile border border-border bg-card p-3.5 active:bg-inset"
+      className={`grow rounded-tile border border-border bg-card p-3.5 active:bg-inset ${isLargeText ? 'basis-full flex-row items-center gap-3' : 'basis-[45%] gap-5'}`}
     >
       <IconTile icon={icon} tone={tone} />
-      <Text variant="subheading" className="mt-5">
-        {title}
-      </Text>
-      <Text variant="caption" color="muted" className="min-h-[18px]">
-        {subtitle}
-      </Text>
+      <View className="shrink">
+        <Text variant="subheading">{title}</Text>
+        <Text variant="caption" color="muted" className="min-h-[18px]">
+          {subtitle}
+        </Text>
+      </View>
     </Pressable>
   );
 }

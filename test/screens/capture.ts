@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { expect, test as base } from '../e2e/support/fixtures';
+import { listBrokenWords } from './brokenWords';
 
 const SETTLING_ROUND_COUNT = 4;
 const SETTLING_ROUND_MS = 150;
@@ -28,7 +29,7 @@ async function listSeriousViolations(page: Page) {
     );
 }
 
-/** `capture(name)` saves screenshots/<size>/<name>.png and checks the screen's accessibility. It waits for skeletons to
+/** `capture(name)` saves screenshots/<size>/<name>.png and checks the screen's layout and accessibility. It waits for skeletons to
  * disappear, unless the name contains "loading". */
 export const test = base.extend<{ capture: (name: string) => Promise<void> }>({
   async capture({ page }, provide, { project }) {
@@ -41,6 +42,7 @@ export const test = base.extend<{ capture: (name: string) => Promise<void> }>({
       if (!name.includes('loading')) await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
       await waitUntilIdle(page);
       await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
+      expect.soft(await listBrokenWords(page), `Broken words in ${name}`).toEqual([]);
       if (project.name === 'phone')
         expect.soft(await listSeriousViolations(page), `Accessibility of ${name}`).toEqual([]);
     });

@@ -60,6 +60,16 @@ test('inbox and requests in the demo', async ({ page, capture }) => {
   await capture('fix-replies-question');
 });
 
+test('a request shared as a PDF', async ({ page, capture }) => {
+  await startDemo(page);
+  await openFixList(page);
+  await describeProblem(page, 'Study', 'The window sticks');
+  await chooseRecipient(page, 'Someone I know');
+  await pressButton(page, 'Share PDF · no rooms');
+  await expect(getButton(page, 'Share again')).toBeVisible();
+  await capture('fix-pdf-made');
+});
+
 test('empty, offline, failed and long states in an account', async ({ page, context, server, capture }) => {
   const company = await createCompany(server, LONG_NAME);
   await createAccount(page, server);

@@ -17,11 +17,13 @@ export default function ImportBinCalendarScreen(): ReactElement {
     <Screen
       title={t('plan.import.title')}
       footer={
-        <Button icon="document-outline" label={t('plan.import.choose')} isLoading={isReading} onPress={chooseFile} />
+        <>
+          {errorMessage && <Notice tone="danger" message={errorMessage} />}
+          <Button icon="document-outline" label={t('plan.import.choose')} isLoading={isReading} onPress={chooseFile} />
+        </>
       }
     >
       <EmptyState icon="trash-outline" title={t('plan.import.introTitle')} message={t('plan.import.intro')} />
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
     </Screen>
   );
 }

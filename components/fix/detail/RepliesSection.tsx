@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { CompanyAvatar } from '@/components/inbox/CompanyAvatar';
+import { CompanyHeader } from '@/components/inbox/CompanyHeader';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { describeCompany, type Company } from '@/domain/inbox/companies';
+import type { Company } from '@/domain/inbox/companies';
 import { formatReceivedAt } from '@/domain/inbox/receivedAt';
 import { useAllowedCompanyIds } from '@/hooks/inbox/useAllowedCompanyIds';
 import { useSenderControl } from '@/hooks/inbox/useSenderControl';
@@ -16,18 +15,7 @@ import type { InboxMessage } from '@/types/records';
 function ReplyCard({ reply, company }: { reply: InboxMessage; company: Company }): ReactElement {
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <CompanyAvatar company={company} />
-        <View className="flex-1">
-          <Text variant="row">{company.name}</Text>
-          <Text variant="caption" color="muted">
-            {describeCompany(company)}
-          </Text>
-        </View>
-        <Text variant="caption" color="muted" className="self-start">
-          {formatReceivedAt(new Date(reply.receivedAt), new Date())}
-        </Text>
-      </View>
+      <CompanyHeader company={company} receivedAt={formatReceivedAt(new Date(reply.receivedAt), new Date())} />
       <Text selectable>{reply.body}</Text>
     </Card>
   );
