@@ -1,8 +1,8 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import Animated, { useSharedValue } from 'react-native-reanimated';
 
 import { getWallWidth } from '@/components/floorPlan/PlanGraphic';
 import type { Size } from '@/components/floorPlan/useLayoutSize';
@@ -13,10 +13,9 @@ import {
   convertToPlanPoint,
   createFloorPlanShape,
   createRoomPlanShape,
-  fitViewport,
   mapPlanShape,
 } from '@/domain/arrange/planShape';
-import { convertToFloorPoint, getBounds, getPlacedPolygon, type Bounds } from '@/domain/geometry';
+import { convertToFloorPoint } from '@/domain/geometry';
 import type { ArrangeActions } from '@/hooks/arrange/useArrangeActions';
 import type { FurnitureItem, Opening, Room } from '@/types/records';
 
@@ -25,29 +24,14 @@ import { PlacedLayer } from './PlacedLayer';
 import { PlanBackground } from './PlanBackground';
 import { RoomLayer } from './RoomLayer';
 import { findTouchedOpening, useOpeningGesture } from './useOpeningGesture';
+import { usePlanFraming } from './usePlanFraming';
 import { useRoomGestures } from './useRoomGestures';
+import { useViewGestures } from './useViewGestures';
+import { ZoomButtons } from './ZoomButtons';
 
 export type ArrangeMode = 'rooms' | 'openings';
 
-/** In points. The padding leaves space to drag a room outwards, or for the wall lengths. */
-const FRAMING = {
-  rooms: { padding: { x: 44, y: 16 }, maxScale: 45 },
-  openings: { padding: { x: 62, y: 28 }, maxScale: 100 },
-};
 const HANDLE_MARGIN = 6;
-
-/** Bounds that only grow, so that the plan keeps still while rooms move within it. */
-function useGrowingBounds(bounds: Bounds): Bounds {
-  const [grown, setGrown] = useState(bounds);
-  const united = getBounds(
-    [grown, bounds].flatMap(({ minX, minY, maxX, maxY }) => [
-      { x: minX, y: minY },
-      { x: maxX, y: maxY },
-    ]),
-  );
-  if (JSON.stringify(united) !== JSON.stringify(grown)) setGrown(united);
-  return united;
-}
 
 interface ArrangePlanProps {
   mode: ArrangeMode;
@@ -77,9 +61,8 @@ export function ArrangePlan(props: ArrangePlanProps): ReactElement {
   } = props;
   const { t } = useTranslation();
   const isMovingRooms = mode === 'rooms';
-  const floorBounds = useGrowingBounds(getBounds([...rooms, ...guides].flatMap(getPlacedPolygon)));
-  const bounds = isMovingRooms ? floorBounds : getBounds(getPlacedPolygon(selectedRoom));
-  const viewport = fitViewport(bounds, size, FRAMING[mode].padding, FRAMING[mode].maxScale);
+  const framing = usePlanFraming({ isWholeFloor: isMovingRooms, size, rooms, guides, selectedRoom });
+  const { viewport } = framing;
 
   // The preview stays until the saved rooms arrive, so that nothing jumps back in between.
   const preview = useSharedValue<DragPreview | null>(null);
@@ -107,6 +90,11 @@ export function ArrangePlan(props: ArrangePlanProps): ReactElement {
         .editOpening(selectedRoom.id, openingId, (room, opening) => moveOpening(room, opening, target))
         .then(clearUnsavedPreview),
   });
+  const viewGestures = useViewGestures(framing, roomGestures.turn, (screenPoint) =>
+    isMovingRooms
+      ? findRoomAt(rooms, convertToPlanPoint(viewport, screenPoint)) !== undefined
+      : findTouchedOpening(selectedRoom, viewport, screenPoint) !== undefined,
+  );
   const tapGesture = Gesture.Tap()
     .runOnJS(true)
     .onStart((event) => {
@@ -115,6 +103,7 @@ export function ArrangePlan(props: ArrangePlanProps): ReactElement {
       if (opening) onSelectOpening(opening.id);
       else if (room) onSelectRoom(room.id);
     });
+  const gesture = Gesture.Race(Gesture.Simultaneous(roomGestures.pan, openingGesture, ...viewGestures), tapGesture);
 
   const renderRoom = (room: Room): ReactElement => (
     <RoomLayer
@@ -135,35 +124,40 @@ export function ArrangePlan(props: ArrangePlanProps): ReactElement {
   );
 
   return (
-    <GestureDetector gesture={Gesture.Race(roomGestures, openingGesture, tapGesture)}>
-      <View
-        accessible
-        role="img"
-        aria-label={t('arrange.planLabel')}
-        collapsable={false}
-        className="absolute inset-0 overflow-hidden"
-      >
-        <PlanBackground size={size} viewport={viewport} guides={isMovingRooms ? guides : []} />
-        <View className="absolute inset-0" style={{ opacity: isMovingRooms ? 1 : 0.25 }}>
-          {rooms.filter((room) => room !== selectedRoom).map(renderRoom)}
+    <>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('arrange.planLabel')}
+          collapsable={false}
+          className="absolute inset-0 overflow-hidden"
+        >
+          <Animated.View style={[StyleSheet.absoluteFill, framing.gestureStyle]}>
+            <PlanBackground size={size} viewport={viewport} guides={isMovingRooms ? guides : []} />
+            <View className="absolute inset-0" style={{ opacity: isMovingRooms ? 1 : 0.25 }}>
+              {framing.nearbyRooms.filter((room) => room !== selectedRoom).map(renderRoom)}
+            </View>
+            {renderRoom(selectedRoom)}
+            {!isMovingRooms && <WallLengths shape={placedShape} viewport={viewport} />}
+            {!isMovingRooms && selectedOpening && (
+              <PlacedLayer
+                id={selectedOpening.id}
+                placement={getOpeningPlacement(selectedRoom, selectedOpening)}
+                size={{
+                  width: selectedOpening.widthM * viewport.scale + HANDLE_MARGIN,
+                  height: getWallWidth(viewport.scale) + HANDLE_MARGIN,
+                }}
+                viewport={viewport}
+                preview={preview}
+              >
+                <View testID="selected-opening" className="flex-1 rounded-full border-2 border-ink bg-highlight" />
+              </PlacedLayer>
+            )}
+          </Animated.View>
         </View>
-        {renderRoom(selectedRoom)}
-        {!isMovingRooms && <WallLengths shape={placedShape} viewport={viewport} />}
-        {!isMovingRooms && selectedOpening && (
-          <PlacedLayer
-            id={selectedOpening.id}
-            placement={getOpeningPlacement(selectedRoom, selectedOpening)}
-            size={{
-              width: selectedOpening.widthM * viewport.scale + HANDLE_MARGIN,
-              height: getWallWidth(viewport.scale) + HANDLE_MARGIN,
-            }}
-            viewport={viewport}
-            preview={preview}
-          >
-            <View testID="selected-opening" className="flex-1 rounded-full border-2 border-ink bg-highlight" />
-          </PlacedLayer>
-        )}
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+      <ZoomButtons onZoomIn={framing.zoomIn} onZoomOut={framing.zoomOut} />
+    </>
   );
 }

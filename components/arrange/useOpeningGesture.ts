@@ -6,10 +6,10 @@ import { findOpeningAt } from '@/domain/arrange/hitTesting';
 import { getOpeningPlacement, moveOpening } from '@/domain/arrange/openingEdits';
 import { convertToPlanPoint, type Viewport } from '@/domain/arrange/planShape';
 import { offsetPoint, rotatePoint, type Point } from '@/domain/geometry';
+import { useGestureState } from '@/hooks/scene/useGestureState';
 import type { Opening, Room } from '@/types/records';
 
 import { DRAG_ACTIVATION_DISTANCE, type DragPreview } from './dragPreview';
-import { useGestureState } from './useGestureState';
 
 interface OpeningGestureOptions {
   isEnabled: boolean;
@@ -44,6 +44,7 @@ export function useOpeningGesture({
   return Gesture.Pan()
     .enabled(isEnabled)
     .runOnJS(true)
+    .maxPointers(1)
     .minDistance(DRAG_ACTIVATION_DISTANCE)
     .onBegin((event) => touchedOpening.set(findTouchedOpening(room, viewport, event)))
     .onStart(() => {

@@ -1,15 +1,16 @@
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 
+import type { TurnHandlers, TwoFingerIntent } from '@/components/scene/twoFingerGestures';
 import { findRoomAt } from '@/domain/arrange/hitTesting';
 import { convertToPlanPoint, type Viewport } from '@/domain/arrange/planShape';
 import { getPlacement, isOverlapping, snapRoom } from '@/domain/arrange/roomMoves';
 import { getRoomCenter, rotateRoom, translateRoom } from '@/domain/arrange/snapping';
 import type { Placement, Point } from '@/domain/geometry';
+import { useGestureState } from '@/hooks/scene/useGestureState';
 import type { Room } from '@/types/records';
 
 import { DRAG_ACTIVATION_DISTANCE, type DragPreview } from './dragPreview';
-import { useGestureState } from './useGestureState';
 
 /** In points. */
 const SNAP_DISTANCE = 12;
@@ -33,10 +34,11 @@ interface Drag {
   activeGestureCount: number;
 }
 
-/** One finger moves the room under it; two turn it, or the selected room. */
-export function useRoomGestures(options: RoomGestureOptions): ComposedGesture {
+/** One finger moves the room under it; two turn the selected room. */
+export function useRoomGestures(options: RoomGestureOptions): { pan: PanGesture; turn: TurnHandlers } {
   const { isEnabled, rooms, guides, selectedRoom, viewport, preview, onSelect, onDrop } = options;
   const touchedRoom = useGestureState<Room>();
+  const intent = useGestureState<TwoFingerIntent>();
   const activeDrag = useGestureState<Drag>();
 
   function getDraggedRoom({ room, offset, angleDeg }: Drag): { moved: Room; neighbors: Room[] } {
@@ -63,7 +65,7 @@ export function useRoomGestures(options: RoomGestureOptions): ComposedGesture {
     preview.set({ id, rotationDeg, ...getRoomCenter(moved), isOverlapping: isOverlapping(moved, neighbors) });
   }
 
-  function endGesture(_event: unknown, isCompleted: boolean): void {
+  function endGesture(isCompleted: boolean): void {
     const drag = activeDrag.get();
     if (!drag) return;
     drag.activeGestureCount -= 1;
@@ -76,19 +78,20 @@ export function useRoomGestures(options: RoomGestureOptions): ComposedGesture {
   const pan = Gesture.Pan()
     .enabled(isEnabled)
     .runOnJS(true)
-    .averageTouches(true)
+    .maxPointers(1)
     .minDistance(DRAG_ACTIVATION_DISTANCE)
     .onBegin((event) => touchedRoom.set(findRoomAt(rooms, convertToPlanPoint(viewport, event))))
     .onStart(() => startGesture(touchedRoom.get()))
     .onUpdate(({ translationX, translationY }) =>
       updateDrag({ offset: { x: translationX / viewport.scale, y: translationY / viewport.scale } }),
     )
-    .onEnd(endGesture);
-  const rotation = Gesture.Rotation()
-    .enabled(isEnabled)
-    .runOnJS(true)
-    .onStart(() => startGesture(selectedRoom))
-    .onUpdate((event) => updateDrag({ angleDeg: (event.rotation * 180) / Math.PI }))
-    .onEnd(endGesture);
-  return Gesture.Simultaneous(pan, rotation);
+    .onEnd((_event, isCompleted) => endGesture(isCompleted));
+  const turn: TurnHandlers = {
+    intent,
+    isEnabled,
+    onStart: () => startGesture(selectedRoom),
+    onUpdate: (angleDeg) => updateDrag({ angleDeg }),
+    onEnd: endGesture,
+  };
+  return { pan, turn };
 }

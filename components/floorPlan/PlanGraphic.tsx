@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { G, Line, Path, Polygon } from 'react-native-svg';
+import { Circle, G, Line, Path, Polygon } from 'react-native-svg';
 
 import { colors, sceneColors } from '@/config/theme';
 import {
@@ -57,6 +57,13 @@ function getSwingPath(door: Segment, outline: PlanShape['outline']): string {
     !outline || isPointInPolygon(offsetPoint(getMidpoint(door.start, door.end), normal, radius / 4), outline) ? 1 : -1;
   const tip = offsetPoint(door.start, normal, radius * side);
   return `M${formatPoints([door.start, tip])} A${radius},${radius} 0 0 ${side === 1 ? 0 : 1} ${formatPoints([door.end])}`;
+}
+
+/** A dot at `point`, which is in points. */
+export function PlanMarker({ point, radius }: { point: Point; radius: number }): ReactElement {
+  return (
+    <Circle cx={point.x} cy={point.y} r={radius} fill={colors.highlight} stroke={colors.ink} strokeWidth={radius / 4} />
+  );
 }
 
 interface OpeningGraphicProps {

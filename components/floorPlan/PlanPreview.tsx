@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
 import { colors } from '@/config/theme';
 import { LENGTH_LABEL_SIZE } from '@/domain/arrange/lengthLabels';
 import { convertToScreenPoint, fitViewport, type PlanShape } from '@/domain/arrange/planShape';
 import { getBounds, type Point } from '@/domain/geometry';
 
-import { PlanGraphic } from './PlanGraphic';
+import { PlanGraphic, PlanMarker } from './PlanGraphic';
 import { useLayoutSize } from './useLayoutSize';
 import { WallLengths } from './WallLengths';
 
@@ -45,11 +45,9 @@ export function PlanPreview({ label, shape, contextShapes = [], markers = [] }: 
               />
             ))}
             <PlanGraphic shape={shape} viewport={viewport} />
-            {markers
-              .map((marker) => convertToScreenPoint(viewport, marker))
-              .map(({ x, y }, index) => (
-                <Circle key={index} cx={x} cy={y} r={4} fill={colors.highlight} stroke={colors.ink} strokeWidth={1.2} />
-              ))}
+            {markers.map((marker, index) => (
+              <PlanMarker key={index} point={convertToScreenPoint(viewport, marker)} radius={4.5} />
+            ))}
           </Svg>
           <WallLengths shape={shape} viewport={viewport} />
         </View>

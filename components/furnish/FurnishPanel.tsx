@@ -15,8 +15,12 @@ import { ItemSizeSheet, type SizeRequest } from './ItemSizeSheet';
 
 const NOTICE_GAP = 10;
 
+export type PanelPosition = 'lowered' | 'raised';
+
 interface FurnishPanelProps {
-  heights: { lowered: number; raised: number };
+  heights: Record<PanelPosition, number>;
+  position: PanelPosition;
+  onPositionChange: (position: PanelPosition) => void;
   editor: FurnishEditor;
   items: readonly SceneItem[];
   selectedItem: SceneItem | undefined;
@@ -24,9 +28,16 @@ interface FurnishPanelProps {
 }
 
 /** The catalogue, or the selected item's controls, with the outcome of the last action above. */
-export function FurnishPanel({ heights, editor, items, selectedItem, onMove }: FurnishPanelProps): ReactElement {
+export function FurnishPanel({
+  heights,
+  position,
+  onPositionChange,
+  editor,
+  items,
+  selectedItem,
+  onMove,
+}: FurnishPanelProps): ReactElement {
   const { t } = useTranslation();
-  const [position, setPosition] = useState<keyof typeof heights>('lowered');
   const [sizeSheet, setSizeSheet] = useState<{ request: SizeRequest; isOpen: boolean } | null>(null);
   const askForSize = (request: SizeRequest): void => setSizeSheet({ request, isOpen: true });
 
@@ -55,7 +66,7 @@ export function FurnishPanel({ heights, editor, items, selectedItem, onMove }: F
           />
         </View>
       )}
-      <Panel heights={heights} position={position} onPositionChange={setPosition}>
+      <Panel heights={heights} position={position} onPositionChange={onPositionChange}>
         {selectedItem ? (
           <ItemControls
             item={selectedItem}
@@ -73,13 +84,13 @@ export function FurnishPanel({ heights, editor, items, selectedItem, onMove }: F
           <FurnitureCatalog
             items={items}
             isExpanded={position === 'raised'}
-            onExpandedChange={(isExpanded) => setPosition(isExpanded ? 'raised' : 'lowered')}
+            onExpandedChange={(isExpanded) => onPositionChange(isExpanded ? 'raised' : 'lowered')}
             onAdd={(item) => {
-              setPosition('lowered');
+              onPositionChange('lowered');
               editor.add(item);
             }}
             onSelect={(itemId) => {
-              setPosition('lowered');
+              onPositionChange('lowered');
               editor.select(itemId);
             }}
           />

@@ -83,6 +83,7 @@ async function startDrag() {
   return {
     onRender,
     onWrite,
+    getSavedItem: async () => (await database.repositories.furnitureItem.list())[0],
     async moveFinger(endX) {
       for (let step = 1; step <= MOVE_COUNT; step += 1)
         await sendTouch('onChange', 2 + ((endX - 2) * step) / MOVE_COUNT);
@@ -115,4 +116,44 @@ test('moving one item rebuilds no walls', async () => {
   await moveFinger(9);
   await liftFinger('5.4');
   expect(buildStructure).toHaveBeenCalledTimes(1);
+});
+
+/** Drags the table to a wall, which selects it, and then moves two fingers through each [degrees, scale]. */
+async function moveTwoFingers(steps) {
+  const scene = await startDrag();
+  await scene.moveFinger(9);
+  await scene.liftFinger('5.4');
+  scene.onRender.mockClear();
+  const sendEvent = (testId, handlerName, event) =>
+    act(async () => getByGestureTestId(testId).handlers[handlerName](event, true));
+  await sendEvent('two-finger-turn', 'onBegin');
+  for (const [degrees, scale] of steps) {
+    await sendEvent('two-finger-zoom', 'onChange', { scale, scaleChange: 1 });
+    await sendEvent('two-finger-turn', 'onUpdate', { rotation: (degrees * Math.PI) / 180 });
+  }
+  return { ...scene, liftFingers: () => sendEvent('two-finger-turn', 'onEnd') };
+}
+
+test('a twist turns the item in steps of 15° and keeps it off the wall', async () => {
+  const { getSavedItem, liftFingers } = await moveTwoFingers([
+    [20, 1],
+    [48, 1.3],
+  ]);
+  await liftFingers();
+  await screen.findByLabelText('Table at 5.2', {}, { timeout: 60_000 });
+  expect(await getSavedItem()).toMatchObject({ rotationDeg: 45 });
+});
+
+test('a twist causes no React render per frame', async () => {
+  const { onRender } = await moveTwoFingers(Array.from({ length: MOVE_COUNT }, (_, degrees) => [degrees, 1]));
+  expect(onRender).not.toHaveBeenCalled();
+});
+
+test('a pinch that also twists leaves the item as it is', async () => {
+  const { getSavedItem, liftFingers } = await moveTwoFingers([
+    [9, 1.3],
+    [25, 2],
+  ]);
+  await liftFingers();
+  expect(await getSavedItem()).toMatchObject({ rotationDeg: 0 });
 });

@@ -1,8 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 
 import { SceneView, type SceneContent } from '@/components/scene/SceneView';
+import type { TwoFingerIntent } from '@/components/scene/twoFingerGestures';
 import type { SceneItem, SceneRoom } from '@/domain/scene/types';
 import type { FurnishEditor } from '@/hooks/furnish/useFurnishEditor';
+import { useGestureState } from '@/hooks/scene/useGestureState';
 import type { CameraController } from '@/stores/cameraController';
 
 import { createFurnishGesture } from './furnishGestures';
@@ -28,12 +30,14 @@ export function FurnishScene({
   ...content
 }: FurnishSceneProps): ReactElement {
   const { drag } = editor;
+  const intent = useGestureState<TwoFingerIntent>();
   // A dropped item is shown at its drop position until the saved record arrives.
   useEffect(() => drag.clear(), [drag, furniture]);
 
   const gesture = createFurnishGesture({
     camera,
     drag,
+    intent,
     room,
     items: furniture,
     selectedItem,

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -7,6 +7,7 @@ import { SceneScreen, type SceneFrame } from '@/components/layout/SceneScreen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useBottomPadding } from '@/components/layout/useBottomPadding';
 import { NoRoomsScreen } from '@/components/scene/NoRoomsScreen';
+import { SceneCover } from '@/components/scene/SceneCover';
 import { IconButton } from '@/components/ui/IconButton';
 import { keepItemInRoom } from '@/domain/furniture/placement';
 import type { Point } from '@/domain/geometry';
@@ -17,7 +18,7 @@ import { useRecords } from '@/hooks/records';
 import { useCameraController } from '@/hooks/scene/useCameraController';
 import { useRoomChoice, type RoomChoice } from '@/hooks/scene/useRoomChoice';
 
-import { FurnishPanel } from './FurnishPanel';
+import { FurnishPanel, type PanelPosition } from './FurnishPanel';
 import { FurnishScene } from './FurnishScene';
 import { RoomChips } from './RoomChips';
 
@@ -38,6 +39,7 @@ function FurnishWorkspace({
   const bottomPadding = useBottomPadding();
   const camera = useCameraController();
   const editor = useFurnishEditor(choice);
+  const [position, setPosition] = useState<PanelPosition>('lowered');
   const fixtures = useRecords('fixture').data;
   const items = useMemo(
     () => furniture.filter(({ roomId }) => roomId === room.id).map((item) => keepItemInRoom(item, room) ?? item),
@@ -80,21 +82,26 @@ function FurnishWorkspace({
         </>
       }
       renderScene={(frame) => (
-        <FurnishScene
-          room={room}
-          neighborRooms={floorRooms}
-          furniture={items}
-          fixtures={fixtures}
-          selectedItem={selectedItem}
-          camera={camera}
-          editor={editor}
-          insets={{ top: frame.headerHeight, bottom: getPanelHeight(frame) }}
-          accessibilityLabel={t('furnish.sceneLabel', { room: room.name })}
-        />
+        <>
+          <FurnishScene
+            room={room}
+            neighborRooms={floorRooms}
+            furniture={items}
+            fixtures={fixtures}
+            selectedItem={selectedItem}
+            camera={camera}
+            editor={editor}
+            insets={{ top: frame.headerHeight, bottom: getPanelHeight(frame) }}
+            accessibilityLabel={t('furnish.sceneLabel', { room: room.name })}
+          />
+          <SceneCover isVisible={position === 'raised'} />
+        </>
       )}
       renderOverlay={(frame) => (
         <FurnishPanel
           heights={{ lowered: getPanelHeight(frame), raised: frame.height - frame.headerHeight }}
+          position={position}
+          onPositionChange={setPosition}
           editor={editor}
           items={items}
           selectedItem={selectedItem}

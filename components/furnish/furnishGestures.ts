@@ -1,6 +1,7 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
 import { createOneFingerPan, createSceneGesture } from '@/components/scene/cameraGestures';
+import type { TurnHandlers } from '@/components/scene/twoFingerGestures';
 import type { Point } from '@/domain/geometry';
 import { isFlatItem } from '@/domain/scene/contents';
 import { pickItem } from '@/domain/scene/picking';
@@ -11,6 +12,7 @@ import type { ItemDragController } from '@/stores/itemDragController';
 export interface FurnishGestureOptions {
   camera: CameraController;
   drag: ItemDragController;
+  intent: TurnHandlers['intent'];
   room: SceneRoom;
   items: readonly SceneItem[];
   selectedItem: SceneItem | undefined;
@@ -22,6 +24,7 @@ export interface FurnishGestureOptions {
 export function createFurnishGesture({
   camera,
   drag,
+  intent,
   room,
   items,
   selectedItem,
@@ -57,18 +60,21 @@ export function createFurnishGesture({
     })
     .onEnd(dropItem);
 
-  const twist = Gesture.Rotation()
-    .runOnJS(true)
-    .onStart(() => {
+  const turn: TurnHandlers = {
+    intent,
+    isEnabled: selectedItem !== undefined,
+    onStart() {
       dropItem();
       drag.grab(selectedItem ? drag.getShownItem(selectedItem) : null, room, null);
       drag.start();
-    })
-    .onUpdate(({ rotation }) => drag.rotateBy((rotation * 180) / Math.PI))
-    .onEnd(dropItem);
+    },
+    onUpdate: drag.rotateBy,
+    onEnd: dropItem,
+  };
 
   return createSceneGesture(camera, {
-    editGestures: [pan, twist],
+    dragGesture: pan,
+    turn,
     onTap: (screenPoint) => onSelect(findItem(screenPoint)?.id ?? null),
   });
 }

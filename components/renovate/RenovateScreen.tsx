@@ -9,6 +9,7 @@ import { SceneScreen, type SceneFrame } from '@/components/layout/SceneScreen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useBottomPadding } from '@/components/layout/useBottomPadding';
 import { NoRoomsScreen } from '@/components/scene/NoRoomsScreen';
+import { SceneCover } from '@/components/scene/SceneCover';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { planRenovation, suggestRenovationKind, type RenovationKind } from '@/domain/renovation/plan';
@@ -76,16 +77,19 @@ function RenovateWorkspace({ choice, ideas, initialKind }: RenovateWorkspaceProp
         />
       }
       renderScene={(frame) => (
-        <RenovateScene
-          room={room}
-          neighborRooms={floorRooms}
-          furniture={furniture ?? []}
-          fixtures={fixtures}
-          plan={plan}
-          isAfter={isAfter}
-          insets={{ top: frame.headerHeight, bottom: getPanelHeight(frame) + CONTROLS_INSET }}
-          accessibilityLabel={sceneLabel}
-        />
+        <>
+          <RenovateScene
+            room={room}
+            neighborRooms={floorRooms}
+            furniture={furniture ?? []}
+            fixtures={fixtures}
+            plan={plan}
+            isAfter={isAfter}
+            insets={{ top: frame.headerHeight, bottom: getPanelHeight(frame) + CONTROLS_INSET }}
+            accessibilityLabel={sceneLabel}
+          />
+          <SceneCover isVisible={position === 'raised'} />
+        </>
       )}
       renderOverlay={(frame) => (
         <>

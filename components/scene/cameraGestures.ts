@@ -1,7 +1,9 @@
-import { Gesture, type ComposedGesture, type GestureType, type PanGesture } from 'react-native-gesture-handler';
+import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
 
 import type { Point } from '@/domain/geometry';
 import type { CameraController } from '@/stores/cameraController';
+
+import { createTwoFingerGestures, type TurnHandlers } from './twoFingerGestures';
 
 const DRAG_THRESHOLD = 6;
 
@@ -13,29 +15,23 @@ export function createOneFingerPan(): PanGesture {
 
 interface SceneGestureOptions {
   onTap?: (screenPoint: Point) => void;
-  /** Replace the one-finger orbit, and run together with zoom and pan. */
-  editGestures?: GestureType[];
+  /** Replaces the one-finger orbit. */
+  dragGesture?: PanGesture;
+  turn?: TurnHandlers;
 }
 
 /** One finger taps or orbits, and two fingers zoom and pan. */
 export function createSceneGesture(
   camera: CameraController,
-  { onTap, editGestures }: SceneGestureOptions = {},
+  { onTap, dragGesture, turn }: SceneGestureOptions = {},
 ): ComposedGesture {
   const orbit = createOneFingerPan().onChange((event) => camera.orbit({ x: event.changeX, y: event.changeY }));
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .minPointers(2)
-    .averageTouches(true)
-    .onChange((event) => camera.pan({ x: event.changeX, y: event.changeY }));
-  const pinch = Gesture.Pinch()
-    .runOnJS(true)
-    .onChange((event) => camera.zoom(event.scaleChange));
+  const twoFingerGestures = createTwoFingerGestures({ onPan: camera.pan, onZoom: camera.zoom, turn });
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(DRAG_THRESHOLD)
     .onEnd(({ x, y }, isSuccess) => {
       if (isSuccess) onTap?.({ x, y });
     });
-  return Gesture.Race(Gesture.Simultaneous(...(editGestures ?? [orbit]), pan, pinch), tap);
+  return Gesture.Race(Gesture.Simultaneous(dragGesture ?? orbit, ...twoFingerGestures), tap);
 }

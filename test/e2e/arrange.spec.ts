@@ -1,5 +1,6 @@
 import { getButton, pressButton, startDemo } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { moveTwoFingers } from './support/touches';
 
 const FRAME_COUNT = 60;
 
@@ -29,18 +30,7 @@ async function pressRoom(page, name) {
   return center;
 }
 
-test('a dragged room moves, and Undo brings it back', async ({ page }) => {
-  await openArrange(page);
-  const { y } = await pressRoom(page, 'Study');
-  await page.mouse.move(10, y, { steps: 12 });
-  await page.mouse.up();
-  await expect(getButton(page, 'Undo')).toBeEnabled();
-  await expect.poll(() => isLeftOf(page, 'Study', 'Living room')).toBe(true);
-  await pressButton(page, 'Undo');
-  await expect.poll(() => isLeftOf(page, 'Study', 'Living room')).toBe(false);
-});
-
-test('a drag causes no React render and no database write per frame', async ({ page }) => {
+async function countRendersAndWrites(page) {
   await page.addInitScript(() => {
     const counts = { commitCount: 0, writeCount: 0 };
     const onCommitFiberRoot = () => (counts.commitCount += 1);
@@ -61,6 +51,26 @@ test('a drag causes no React render and no database write per frame', async ({ p
       postMessage.apply(this, message);
     };
   });
+}
+
+async function getLabelDistance(page) {
+  const [first, second] = [await getCenter(getRoomLabel(page, 'Kitchen')), await getCenter(getRoomLabel(page, 'Hall'))];
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+test('a dragged room moves, and Undo brings it back', async ({ page }) => {
+  await openArrange(page);
+  const { y } = await pressRoom(page, 'Study');
+  await page.mouse.move(10, y, { steps: 12 });
+  await page.mouse.up();
+  await expect(getButton(page, 'Undo')).toBeEnabled();
+  await expect.poll(() => isLeftOf(page, 'Study', 'Living room')).toBe(true);
+  await pressButton(page, 'Undo');
+  await expect.poll(() => isLeftOf(page, 'Study', 'Living room')).toBe(false);
+});
+
+test('a drag causes no React render and no database write per frame', async ({ page }) => {
+  await countRendersAndWrites(page);
   await openArrange(page);
   const { x, y } = await pressRoom(page, 'Study');
   await page.mouse.move(x + 20, y + 20, { steps: 4 });
@@ -72,6 +82,46 @@ test('a drag causes no React render and no database write per frame', async ({ p
   expect(after.writeCount).toBe(before.writeCount);
   // Queries that started with the app may still deliver a result.
   expect(after.commitCount - before.commitCount).toBeLessThan(FRAME_COUNT / 10);
+});
+
+test('a pinch that also twists a little zooms the plan and moves no room', async ({ page }) => {
+  await openArrange(page);
+  const formerDistance = await getLabelDistance(page);
+  const liftFingers = await moveTwoFingers(page, { center: await getCenter(getPlan(page)), scale: 3, degrees: 20 });
+  await liftFingers();
+  await expect(getButton(page, 'Zoom out')).toBeEnabled();
+  await expect.poll(() => getLabelDistance(page)).toBeGreaterThan(formerDistance * 1.3);
+  await expect(getButton(page, 'Undo')).toBeDisabled();
+});
+
+test('a pinch causes no React render per frame', async ({ page }) => {
+  await countRendersAndWrites(page);
+  await openArrange(page);
+  const formerDistance = await getLabelDistance(page);
+  const before = await page.evaluate(() => window.counts);
+  await moveTwoFingers(page, { center: await getCenter(getPlan(page)), scale: 3 });
+  await expect.poll(() => getLabelDistance(page)).toBeGreaterThan(formerDistance * 1.3);
+  const after = await page.evaluate(() => window.counts);
+  expect(after.commitCount - before.commitCount).toBeLessThan(FRAME_COUNT / 10);
+});
+
+test('a drag beside the rooms pans the plan', async ({ page }) => {
+  await openArrange(page);
+  const { y } = await getCenter(getRoomLabel(page, 'Study'));
+  await page.mouse.move(10, y);
+  await page.mouse.down();
+  await page.mouse.move(10, y - 100, { steps: 12 });
+  await page.mouse.up();
+  await expect(getButton(page, 'Zoom out')).toBeEnabled();
+  await expect.poll(async () => (await getCenter(getRoomLabel(page, 'Study'))).y).toBeLessThan(y - 70);
+});
+
+test('two fingers turn the selected room and leave the view as it is', async ({ page }) => {
+  await openArrange(page);
+  const liftFingers = await moveTwoFingers(page, { center: await getCenter(getPlan(page)), scale: 1.2, degrees: 90 });
+  await liftFingers();
+  await expect(getButton(page, 'Undo')).toBeEnabled();
+  await expect(getButton(page, 'Zoom out')).toBeDisabled();
 });
 
 test('buttons move a room past the neighbour that blocks it', async ({ page }) => {

@@ -6,12 +6,14 @@ import {
   fillField,
   getButton,
   openTab,
+  pressBackdrop,
   pressButton,
   signIn,
   startDemo,
   waitForHome,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { moveTwoFingers } from './support/touches';
 
 async function openTile(page: Page, name: RegExp) {
   await openTab(page, 'More');
@@ -35,6 +37,28 @@ test('a dragged item moves, and Undo puts it back', async ({ page }) => {
 
   await pressButton(page, 'Undo the last change');
   await expect.poll(getToolbarY).toBe(Math.round(y));
+});
+
+test('two fingers turn the selected item', async ({ page }) => {
+  await startDemo(page);
+  await openTile(page, /Furnish/);
+  await pressButton(page, /^Armchair/);
+  const liftFingers = await moveTwoFingers(page, { center: { x: 196, y: 450 }, degrees: 50 });
+  await expect(getButton(page, 'Undo the last change')).toBeDisabled();
+  await liftFingers();
+  await expect(getButton(page, 'Undo the last change')).toBeEnabled();
+});
+
+test('a typed size is not discarded without a question', async ({ page }) => {
+  await startDemo(page);
+  await openTile(page, /Furnish/);
+  await pressButton(page, /^Sofa/);
+  await pressButton(page, /^Width: /);
+  await fillField(page, 'Width', '1.5');
+  await pressBackdrop(page);
+  await pressButton(page, 'Keep editing');
+  await pressButton(page, 'Save');
+  await expect(getButton(page, /^Width: 1.5 m/)).toBeVisible();
 });
 
 test('a deleted item returns with Undo', async ({ page }) => {

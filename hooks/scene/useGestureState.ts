@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-interface GestureState<Value> {
+export interface GestureState<Value> {
   get: () => Value | undefined;
   set: (value: Value | undefined) => void;
 }
