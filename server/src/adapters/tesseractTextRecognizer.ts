@@ -3,7 +3,7 @@ import { startWorkerProcess, type WorkerProcess } from './tesseract/workerProces
 import { RecognitionError, type TextRecognizer } from './textRecognizer.js';
 
 export interface TesseractPoolOptions {
-  /** Defaults to half of the cores, between 1 and 4, so that other requests keep a core. */
+  /** Defaults to half of the cores, between 1 and 4: a worker runs two engines at a time. */
   workerCount?: number;
   /** Documents that may wait for a worker. */
   queueLimit?: number;

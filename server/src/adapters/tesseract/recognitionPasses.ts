@@ -29,20 +29,22 @@ interface RecognizedRow {
 interface RecognizedPage {
   page: GrayscaleImage;
   rows: RecognizedRow[];
+  /** The second pass over the relevant rows. */
+  relevantRows: RecognizedRow[];
 }
 
 const { SINGLE_LINE, SINGLE_BLOCK } = Tesseract.PSM;
 
 // Every model reads Latin letters and digits. Varying the model as well as the image decorrelates the errors.
 const FIRST_PASS: RowPass = { language: 'eng', widthScale: 1.2, gamma: 1 };
+const SECOND_PASS: RowPass = { language: 'deu', widthScale: 1.1, gamma: 1.4, blurSigma: 1 };
 const FURTHER_PASSES: (RowPass | PagePass)[] = [
-  { language: 'deu', widthScale: 1.1, gamma: 1.4, blurSigma: 1 },
   { language: 'eng', widthScale: 0.95, heightScale: 0.8 },
   { language: 'deu', widthScale: 1.1, heightScale: 1, blurSigma: 0.9 },
   { language: 'fra', widthScale: 1.5, gamma: 0.75 },
 ];
 
-/** Further passes skip the rows that the first pass read as prose. */
+/** Later passes skip the rows that the first pass read as prose. */
 const RELEVANT_ROW = /\d|^$|tot|sum|dat|fecha/i;
 const UPRIGHT_CONFIDENCE = 60;
 
@@ -57,20 +59,17 @@ async function prepareEngine(
   return engine;
 }
 
-async function recognizeRows(
+/** The engine's thread takes jobs in turn. Queueing all rows at once keeps it from idling between them. */
+async function createRowRecognizer(
   page: GrayscaleImage,
-  rows: TextRow[],
   pass: RowPass,
   getEngine: EngineProvider,
-): Promise<RecognizedRow[]> {
+): Promise<(row: TextRow) => Promise<RecognizedRow>> {
   const engine = await prepareEngine(getEngine, pass.language, SINGLE_LINE);
-  // The engine's thread takes jobs in turn. Queueing them all keeps it from idling between rows.
-  return Promise.all(
-    rows.map(async (row) => {
-      const { data } = await engine.recognize(await renderRow(page, row, pass));
-      return { row, text: data.text.trim(), confidence: data.confidence };
-    }),
-  );
+  return async (row) => {
+    const { data } = await engine.recognize(await renderRow(page, row, pass));
+    return { row, text: data.text.trim(), confidence: data.confidence };
+  };
 }
 
 /** Leaves the layout analysis to Tesseract, which finds rows that touch a barcode, a stamp or a fold. */
@@ -90,15 +89,26 @@ function getMeanConfidence(rows: RecognizedRow[]): number {
   return rows.reduce((sum, { text, confidence }) => sum + text.length * confidence, 0) / Math.max(1, characterCount);
 }
 
-async function recognizeFirstPass(page: GrayscaleImage, getEngine: EngineProvider): Promise<RecognizedPage> {
-  return { page, rows: await recognizeRows(page, await segmentRows(page), FIRST_PASS, getEngine) };
+/** One pass is rarely conclusive, so the second follows the first row by row, on the thread of another engine. */
+async function recognizePageTwice(page: GrayscaleImage, getEngine: EngineProvider): Promise<RecognizedPage> {
+  const [recognizeFirst, recognizeSecond] = await Promise.all([
+    createRowRecognizer(page, FIRST_PASS, getEngine),
+    createRowRecognizer(page, SECOND_PASS, getEngine),
+  ]);
+  const results = await Promise.all(
+    (await segmentRows(page)).map(async (row) => {
+      const first = await recognizeFirst(row);
+      return { first, second: RELEVANT_ROW.test(first.text) ? await recognizeSecond(row) : null };
+    }),
+  );
+  return { page, rows: results.map(({ first }) => first), relevantRows: results.flatMap(({ second }) => second ?? []) };
 }
 
 /** The layout cannot tell upright from upside down, so a page of low confidence is also read rotated by 180°. */
 async function recognizeUprightPage(page: GrayscaleImage, getEngine: EngineProvider): Promise<RecognizedPage> {
-  const original = await recognizeFirstPass(page, getEngine);
+  const original = await recognizePageTwice(page, getEngine);
   if (getMeanConfidence(original.rows) >= UPRIGHT_CONFIDENCE) return original;
-  const rotated = await recognizeFirstPass(await toGrayscaleImage(openImage(page).rotate(180)), getEngine);
+  const rotated = await recognizePageTwice(await toGrayscaleImage(openImage(page).rotate(180)), getEngine);
   return getMeanConfidence(rotated.rows) > getMeanConfidence(original.rows) ? rotated : original;
 }
 
@@ -117,15 +127,16 @@ export async function* generatePasses(
   }
   const normalizedPage = await normalizePage(decoded.image);
   if (!normalizedPage) return;
-  const { page, rows } = await recognizeUprightPage(normalizedPage, getEngine);
+  const { page, rows, relevantRows } = await recognizeUprightPage(normalizedPage, getEngine);
   yield { text: joinRows(rows), isExact: false };
+  yield { text: joinRows(relevantRows), isExact: false };
 
-  const relevantRows = rows.filter(({ text }) => RELEVANT_ROW.test(text)).map(({ row }) => row);
   for (const pass of FURTHER_PASSES) {
-    const text =
-      'heightScale' in pass
-        ? await recognizeWholePage(page, pass, getEngine)
-        : joinRows(await recognizeRows(page, relevantRows, pass, getEngine));
-    yield { text, isExact: false };
+    if ('heightScale' in pass) {
+      yield { text: await recognizeWholePage(page, pass, getEngine), isExact: false };
+    } else {
+      const recognizeRow = await createRowRecognizer(page, pass, getEngine);
+      yield { text: joinRows(await Promise.all(relevantRows.map(({ row }) => recognizeRow(row)))), isExact: false };
+    }
   }
 }
