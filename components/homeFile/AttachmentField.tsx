@@ -68,6 +68,7 @@ function AttachedFileRow({ file, onReplace }: { file: AttachedFile; onReplace: (
           title={file.fileName}
           subtitle={t('homeFile.documentForm.viewHint')}
           leading={<DocumentThumbnail file={file} />}
+          hasChevron={false}
           control={!isLargeText && replaceButton}
           onPress={isImage(file) ? () => setIsViewing(true) : open}
         />

@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { IconButton } from '@/components/ui/IconButton';
-import { IconTile } from '@/components/ui/IconTile';
-import { ROW_CLASS_NAME } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
 import { PendingIcon } from '@/components/ui/PendingIcon';
-import { Text } from '@/components/ui/Text';
 import { describeOccurrence } from '@/domain/reminders/labels';
 import { findNextInstance, getOccurrenceKey, type Occurrence } from '@/domain/reminders/occurrences';
 import { toLocalDateTime } from '@/domain/timeZones';
@@ -37,43 +34,32 @@ function OccurrenceRow({ occurrence, context }: { occurrence: Occurrence; contex
   const next = isOpen ? undefined : findNextInstance(reminder, reminders);
 
   return (
-    <View className="flex-row items-center pr-1.5">
-      <Pressable
-        role="button"
-        onPress={() => openOccurrence(occurrence)}
-        className={`flex-1 active:bg-inset ${ROW_CLASS_NAME}`}
-      >
-        <IconTile icon={icon} tone={isOverdue ? 'danger' : tone} />
-        <View className="flex-1">
-          <Text
-            variant="row"
-            color={isOpen ? 'ink' : 'muted'}
-            numberOfLines={3}
-            style={!isOpen && { textDecorationLine: 'line-through' }}
-          >
-            {reminder.title}
-          </Text>
-          <Text variant="caption" color="muted">
-            {describeOccurrence(occurrence, { ...clock, next, roomName: room?.name })}
-          </Text>
-        </View>
-        {!isProjected && <PendingIcon recordId={reminderId} />}
-      </Pressable>
-      {status === 'skipped' ? (
-        <IconButton
-          variant="plain"
-          icon="arrow-undo-outline"
-          label={t('plan.detail.unskip')}
-          onPress={() => actions.reopen([reminderId])}
-        />
-      ) : (
-        <Checkbox
-          label={t('plan.markDoneLabel', { title: reminder.title })}
-          isChecked={!isOpen}
-          onChange={() => (isOpen ? actions.complete({ reminderId, occurrenceIndex }) : actions.reopen([reminderId]))}
-        />
-      )}
-    </View>
+    <ListRow
+      icon={icon}
+      tone={isOverdue ? 'danger' : tone}
+      title={reminder.title}
+      titleColor={isOpen ? 'ink' : 'muted'}
+      isTitleStruckThrough={!isOpen}
+      subtitle={describeOccurrence(occurrence, { ...clock, next, roomName: room?.name })}
+      tag={!isProjected && <PendingIcon recordId={reminderId} />}
+      onPress={() => openOccurrence(occurrence)}
+      control={
+        status === 'skipped' ? (
+          <IconButton
+            variant="plain"
+            icon="arrow-undo-outline"
+            label={t('plan.detail.unskip')}
+            onPress={() => actions.reopen([reminderId])}
+          />
+        ) : (
+          <Checkbox
+            label={t('plan.markDoneLabel', { title: reminder.title })}
+            isChecked={!isOpen}
+            onChange={() => (isOpen ? actions.complete({ reminderId, occurrenceIndex }) : actions.reopen([reminderId]))}
+          />
+        )
+      }
+    />
   );
 }
 

@@ -12,6 +12,7 @@ import { useFontScale } from './useFontScale';
 export interface RowContentProps {
   title: string;
   titleColor?: ColorName;
+  isTitleStruckThrough?: boolean;
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
@@ -29,6 +30,7 @@ export const ROW_CLASS_NAME = 'min-h-row flex-row items-center gap-3 px-3.5 py-2
 export function RowContent({
   title,
   titleColor,
+  isTitleStruckThrough,
   subtitle,
   icon,
   tone,
@@ -41,7 +43,7 @@ export function RowContent({
   const details = (
     <>
       {value ? (
-        <Text variant="row" className={isLargeText ? '' : 'max-w-[55%] text-right'}>
+        <Text variant={isLargeText ? 'body' : 'row'} className={isLargeText ? '' : 'max-w-[55%] text-right'}>
           {value}
         </Text>
       ) : null}
@@ -52,7 +54,12 @@ export function RowContent({
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View className="flex-1">
-        <Text variant="row" color={titleColor} numberOfLines={Math.ceil(3 * fontScale)}>
+        <Text
+          variant="row"
+          color={titleColor}
+          numberOfLines={Math.ceil(3 * fontScale)}
+          style={isTitleStruckThrough && { textDecorationLine: 'line-through' }}
+        >
           {title}
         </Text>
         {subtitle ? (

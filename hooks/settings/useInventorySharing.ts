@@ -15,7 +15,7 @@ export function useInventorySharing(): Action<void> {
   const home = useHome();
   const { today } = useHomeClock();
   return useAction(() => shareInventory({ database, files: services.files, imageConverter, fileSharer }, home, today), {
-    onSuccess: () => showToast({ message: t('fix.pdf.made') }),
+    onSuccess: () => showToast({ message: t('common.pdfMade') }),
     onError: () => showToast({ message: t('settings.inventory.failed'), isError: true }),
   });
 }

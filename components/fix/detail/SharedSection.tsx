@@ -30,7 +30,7 @@ export function SharedSection({ request, payload, companyName, access }: SharedS
   const { t } = useTranslation();
   const { repositories } = useHomeDatabase();
   const [isPayloadOpen, setIsPayloadOpen] = useState(false);
-  const pdfSharing = usePdfSharing(() => showToast({ message: t('fix.pdf.made') }));
+  const pdfSharing = usePdfSharing(() => showToast({ message: t('common.pdfMade') }));
   const copy = useAction(() => repositories.fixRequest.create(copyToDraft(request, new Date())), {
     onSuccess: (draft) => router.push(`/fix/new?draftId=${draft.id}`),
   });
