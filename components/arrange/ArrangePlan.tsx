@@ -157,7 +157,8 @@ export function ArrangePlan(props: ArrangePlanProps): ReactElement {
           </Animated.View>
         </View>
       </GestureDetector>
-      <ZoomButtons onZoomIn={framing.zoomIn} onZoomOut={framing.zoomOut} />
+      {/* Around one whole room they would cover its wall lengths. */}
+      {(isMovingRooms || framing.zoomOut) && <ZoomButtons onZoomIn={framing.zoomIn} onZoomOut={framing.zoomOut} />}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Footnote } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/components/ui/useFontScale';
 import { getCornerDistance, resizeOpening, stepOpening, type OpeningSize } from '@/domain/arrange/openingEdits';
 import { formatLength } from '@/domain/numbers';
 import type { OpeningKind } from '@/domain/rooms/openings';
@@ -35,6 +36,7 @@ function OpeningFields({
   actions: ArrangeActions;
 }): ReactElement {
   const { t } = useTranslation();
+  const cellClassName = useFontScale().isLargeText ? 'w-full' : 'grow basis-[45%]';
   const editOpening = (edit: Parameters<ArrangeActions['editOpening']>[2]): void =>
     void actions.editOpening(room.id, opening.id, edit);
 
@@ -43,7 +45,7 @@ function OpeningFields({
     const resize = (direction: 1 | -1): void =>
       editOpening((owner, current) => resizeOpening(owner, current, size, direction));
     return (
-      <View className="flex-1">
+      <View className={cellClassName}>
         <ControlGroup label={name}>
           <IconButton variant="plain" icon="remove" label={t('common.decrease', { name })} onPress={() => resize(-1)} />
           <Text variant="emphasis" aria-live="polite" className="shrink text-center">
@@ -57,33 +59,29 @@ function OpeningFields({
 
   const step = (direction: 1 | -1): void => editOpening((owner, current) => stepOpening(owner, current, direction));
   return (
-    <View className="gap-2">
-      <View className="flex-row gap-2.5">
-        {renderSize('widthM')}
-        {renderSize('heightM')}
+    <View className="flex-row flex-wrap gap-x-2.5 gap-y-2">
+      {renderSize('widthM')}
+      {renderSize('heightM')}
+      <View className={cellClassName}>
+        <ControlGroup label={t('arrange.position')}>
+          <IconButton
+            variant="plain"
+            icon="chevron-back"
+            label={t('arrange.moveAnticlockwise')}
+            onPress={() => step(-1)}
+          />
+          <Text variant="emphasis" aria-live="polite" className="shrink text-center">
+            {formatLength(getCornerDistance(room, opening))}
+          </Text>
+          <IconButton
+            variant="plain"
+            icon="chevron-forward"
+            label={t('arrange.moveClockwise')}
+            onPress={() => step(1)}
+          />
+        </ControlGroup>
       </View>
-      <View className="flex-row gap-2.5">
-        <View className="flex-1">
-          <ControlGroup label={t('arrange.position')}>
-            <IconButton
-              variant="plain"
-              icon="chevron-back"
-              label={t('arrange.moveAnticlockwise')}
-              onPress={() => step(-1)}
-            />
-            <Text variant="emphasis" aria-live="polite" className="shrink text-center">
-              {formatLength(getCornerDistance(room, opening))}
-            </Text>
-            <IconButton
-              variant="plain"
-              icon="chevron-forward"
-              label={t('arrange.moveClockwise')}
-              onPress={() => step(1)}
-            />
-          </ControlGroup>
-        </View>
-        {opening.kind === 'window' ? renderSize('sillHeightM') : <View className="flex-1" />}
-      </View>
+      {opening.kind === 'window' ? renderSize('sillHeightM') : <View className={cellClassName} />}
     </View>
   );
 }

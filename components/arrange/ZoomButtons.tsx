@@ -15,7 +15,7 @@ export function ZoomButtons({ onZoomIn, onZoomOut }: ZoomButtonsProps): ReactEle
   const { t } = useTranslation();
   if (!onZoomIn && !onZoomOut) return null;
   return (
-    <View className="absolute bottom-2.5 right-2.5 flex-row rounded-full bg-card" style={shadows.floating}>
+    <View className="absolute bottom-2.5 right-1.5 flex-col-reverse rounded-full bg-card" style={shadows.floating}>
       <IconButton
         variant="plain"
         icon="remove"

@@ -9,8 +9,8 @@ import type { Room } from '@/types/records';
 
 import { usePlanViewport, type PlanViewport } from './usePlanViewport';
 
-/** In points. The padding leaves space to drag a room outwards, or for the wall lengths. */
-const FLOOR_FRAMING = { padding: { x: 44, y: 16 }, maxScale: 45 };
+/** In points. The padding leaves space for the zoom buttons and to drag a room outwards, or for the wall lengths. */
+const FLOOR_FRAMING = { padding: { x: 54, y: 16 }, maxScale: 45 };
 const ROOM_FRAMING = { padding: { x: 62, y: 28 }, maxScale: 100 };
 const ZOOM_STEP = 1.6;
 /** Absorbs the rounding of a scale that was multiplied and divided by ZOOM_STEP. */

@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { PendingIcon } from '@/components/ui/PendingIcon';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/components/ui/useFontScale';
 import { FURNITURE_CATALOG, FURNITURE_KINDS, type FurnitureKind } from '@/domain/furniture/catalog';
 import { getFurnitureName } from '@/domain/furniture/names';
 import { formatDimensions } from '@/domain/numbers';
@@ -16,6 +17,10 @@ import type { SceneItem } from '@/domain/scene/types';
 import type { NewItem } from '@/hooks/furnish/useFurnishEditor';
 
 import { FurnitureThumbnail } from './FurnitureThumbnail';
+
+/** In points at the default text size. */
+const MIN_GRID_CARD_WIDTH = 80;
+const MIN_ROW_CARD_WIDTH = 98;
 
 interface CatalogCardProps {
   kind: FurnitureKind;
@@ -25,6 +30,7 @@ interface CatalogCardProps {
 
 function CatalogCard({ kind, isInGrid, onAdd }: CatalogCardProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useFontScale();
   const { widthM, depthM } = FURNITURE_CATALOG[kind];
   const name = getFurnitureName(kind);
   const size = formatDimensions(widthM, depthM);
@@ -33,7 +39,8 @@ function CatalogCard({ kind, isInGrid, onAdd }: CatalogCardProps): ReactElement 
       role="button"
       aria-label={t('furnish.add', { name, size })}
       onPress={() => onAdd({ kind, widthM, depthM })}
-      className={`items-center rounded-card border border-border bg-card px-1.5 py-3 active:bg-inset ${isInGrid ? 'grow basis-[30%]' : 'min-w-[98px]'}`}
+      className={`items-center rounded-card border border-border bg-card px-1.5 py-3 active:bg-inset ${isInGrid ? 'grow basis-[30%]' : ''}`}
+      style={{ minWidth: (isInGrid ? MIN_GRID_CARD_WIDTH : MIN_ROW_CARD_WIDTH) * fontScale }}
     >
       <FurnitureThumbnail kind={kind} width={70} height={54} />
       <Text variant="emphasis" className="mt-2 text-center">

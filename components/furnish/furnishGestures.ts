@@ -1,4 +1,4 @@
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import type { ComposedGesture } from 'react-native-gesture-handler';
 
 import { createOneFingerPan, createSceneGesture } from '@/components/scene/cameraGestures';
 import type { TurnHandlers } from '@/components/scene/twoFingerGestures';

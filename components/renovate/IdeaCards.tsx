@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, ScrollView } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -18,7 +18,14 @@ export function IdeaCards({ selectedKind, onSelect }: IdeaCardsProps): ReactElem
   const { t } = useTranslation();
   const haptics = useHaptics();
   return (
-    <View role="radiogroup" aria-label={t('renovate.ideaCards')} className="flex-row flex-wrap gap-1.5">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      role="radiogroup"
+      aria-label={t('renovate.ideaCards')}
+      className="-mx-page grow-0"
+      contentContainerClassName="grow gap-1.5 px-page"
+    >
       {RENOVATION_KINDS.map((kind) => {
         const isSelected = kind === selectedKind;
         const toneClassName = isSelected ? 'border-primary-outline bg-primary-tint' : 'border-border bg-card';
@@ -40,6 +47,6 @@ export function IdeaCards({ selectedKind, onSelect }: IdeaCardsProps): ReactElem
           </Pressable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }

@@ -48,24 +48,31 @@ function SavedIdeaSheet({
   const openPreview = (): void =>
     router.push({ pathname: '/renovate', params: { roomId: idea.roomId, kind: idea.kind } });
   return (
-    <IdeaSheet idea={idea} isOpen={isOpen} onClose={onClose} onClosed={runPendingAction}>
-      <View className="flex-row flex-wrap justify-center gap-2">
-        <Button
-          isCompact
-          variant="secondary"
-          icon="cube-outline"
-          label={t('renovate.preview')}
-          onPress={() => closeThen(openPreview)}
-        />
-        <Button
-          isCompact
-          variant="danger"
-          icon="trash-outline"
-          label={t('renovate.remove')}
-          onPress={() => closeThen(remove.run)}
-        />
-      </View>
-    </IdeaSheet>
+    <IdeaSheet
+      idea={idea}
+      isOpen={isOpen}
+      onClose={onClose}
+      onClosed={runPendingAction}
+      renderActions={(hasUnsavedEdit) => (
+        <View className="flex-row flex-wrap justify-center gap-2">
+          <Button
+            isCompact
+            variant="secondary"
+            icon="cube-outline"
+            label={t('renovate.preview')}
+            isDisabled={hasUnsavedEdit}
+            onPress={() => closeThen(openPreview)}
+          />
+          <Button
+            isCompact
+            variant="danger"
+            icon="trash-outline"
+            label={t('renovate.remove')}
+            onPress={() => closeThen(remove.run)}
+          />
+        </View>
+      )}
+    />
   );
 }
 

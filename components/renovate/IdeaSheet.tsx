@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/ChoiceField';
-import { Notice } from '@/components/ui/Notice';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { FormTextField } from '@/components/ui/TextField';
 import { useSheetGuard } from '@/components/ui/useSheetGuard';
@@ -17,7 +16,6 @@ import { useHomeDatabase } from '@/hooks/records';
 import { useAction } from '@/hooks/useAction';
 import { useHome } from '@/hooks/useHome';
 import { useRoomName } from '@/hooks/useRoomName';
-import { getErrorMessage } from '@/services/errorMessages';
 import { addIdea, updateIdea } from '@/services/renovate/renovationIdeas';
 import type { RecordFields } from '@/types/records';
 
@@ -27,11 +25,18 @@ export type IdeaDraft = RecordFields<'renovationIdea'> & { id?: string };
 const resolveIdea: Resolver<IdeaFormValues, unknown, IdeaValues> = (values, ...rest) =>
   zodResolver(createIdeaSchema(values.currency))(values, ...rest);
 
-function IdeaForm({ idea, onSaved }: { idea: IdeaDraft; onSaved: () => void }): ReactElement {
+interface IdeaFormProps {
+  idea: IdeaDraft;
+  /** Further actions under the form. One that leaves the sheet must not lose an unsaved edit. */
+  renderActions?: (hasUnsavedEdit: boolean) => ReactNode;
+  onSaved: () => void;
+}
+
+function IdeaForm({ idea, renderActions, onSaved }: IdeaFormProps): ReactElement {
   const { t } = useTranslation();
   const database = useHomeDatabase();
   const currencies = [...new Set([idea.currency, useHome().currency, GUIDE_CURRENCY])];
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: resolveIdea,
     defaultValues: {
       estCost: formatAmountInput(idea.estCost, idea.currency),
@@ -48,12 +53,7 @@ function IdeaForm({ idea, onSaved }: { idea: IdeaDraft; onSaved: () => void }): 
     else await addIdea(database, { ...idea, ...values });
   }
 
-  // A toast would be hidden behind the sheet.
-  const save = useAction(saveIdea, {
-    onSuccess: onSaved,
-    onError: (error) => setError('root', { message: getErrorMessage(error) }),
-  });
-  const failure = formState.errors.root?.message;
+  const save = useAction(saveIdea, { onSuccess: onSaved });
 
   return (
     <>
@@ -79,29 +79,24 @@ function IdeaForm({ idea, onSaved }: { idea: IdeaDraft; onSaved: () => void }): 
         value={status.value}
         onChange={status.onChange}
       />
-      {failure ? <Notice tone="danger" message={failure} /> : null}
       <Button
         label={t(idea.id ? 'common.save' : 'renovate.add')}
         isLoading={save.isPending}
         onPress={() => void handleSubmit((values) => save.run(values))()}
       />
+      {renderActions?.(formState.isDirty)}
     </>
   );
 }
 
-interface IdeaSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'onClosed'> {
-  idea: IdeaDraft;
-  /** Further actions under the form. */
-  children?: ReactNode;
-}
+type IdeaSheetProps = Pick<SheetProps, 'isOpen' | 'onClose' | 'onClosed'> & Omit<IdeaFormProps, 'onSaved'>;
 
-export function IdeaSheet({ idea, children, ...sheet }: IdeaSheetProps): ReactElement {
+export function IdeaSheet({ idea, renderActions, ...sheet }: IdeaSheetProps): ReactElement {
   const { t } = useTranslation();
   const getRoomName = useRoomName();
   return (
     <Sheet {...sheet} title={`${t(`renovate.kinds.${idea.kind}.title`)} · ${getRoomName(idea.roomId)}`}>
-      <IdeaForm idea={idea} onSaved={sheet.onClose} />
-      {children}
+      <IdeaForm idea={idea} renderActions={renderActions} onSaved={sheet.onClose} />
     </Sheet>
   );
 }

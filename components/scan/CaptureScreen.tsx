@@ -43,6 +43,7 @@ export function CaptureScreen({
   const marks = getCurrentMarks(session);
   const markers =
     marks.step.name === 'corners' ? marks.corners : marks.step.name === 'openingEnd' ? [marks.step.start.point] : [];
+  const progress = <ScanProgress session={session} markers={markers} />;
 
   return (
     <View className="flex-1">
@@ -70,23 +71,25 @@ export function CaptureScreen({
           />
         </View>
       </View>
-      <ControlPanel maxHeight="60%">
-        <ScanProgress session={session} markers={markers} />
-        {isGuided ? (
-          <MarkingControls controller={controller} aim={aim} />
-        ) : (
-          <>
-            <Text variant="caption" color="muted">
-              {t(isSample ? 'scan.sampleAdvice' : 'scan.advice')}
-            </Text>
+      {isGuided ? (
+        <MarkingControls controller={controller} aim={aim} progress={progress} />
+      ) : (
+        <ControlPanel
+          maxHeight="60%"
+          footer={
             <Button
               label={t(isBuilding ? 'scan.building' : 'scan.finish')}
               isLoading={isBuilding}
               onPress={finishRoom}
             />
-          </>
-        )}
-      </ControlPanel>
+          }
+        >
+          {progress}
+          <Text variant="caption" color="muted">
+            {t(isSample ? 'scan.sampleAdvice' : 'scan.advice')}
+          </Text>
+        </ControlPanel>
+      )}
     </View>
   );
 }

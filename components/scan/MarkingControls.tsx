@@ -2,9 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ControlPanel } from '@/components/floorPlan/ControlPanel';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/components/ui/useFontScale';
 import {
   addMark,
   closeOutline,
@@ -17,9 +19,17 @@ import { getCurrentMarks } from '@/domain/scan/scanSession';
 import type { ScanController } from '@/hooks/scan/useScanSession';
 import { useHaptics } from '@/hooks/useHaptics';
 
+interface MarkingControlsProps {
+  controller: ScanController;
+  aim: Aim | null;
+  /** Comes last at a large text size, where it would push the instruction out of view. */
+  progress: ReactElement;
+}
+
 /** The steps of a guided scan: corners, ceiling, then windows and doors. */
-export function MarkingControls({ controller, aim }: { controller: ScanController; aim: Aim | null }): ReactElement {
+export function MarkingControls({ controller, aim, progress }: MarkingControlsProps): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useFontScale();
   const haptics = useHaptics();
   const [refusal, setRefusal] = useState<MarkRefusal | null>(null);
   const { session, dispatch, finishRoom } = controller;
@@ -56,8 +66,18 @@ export function MarkingControls({ controller, aim }: { controller: ScanControlle
     openingEnd: [cancel],
   };
 
+  const mainAction: ButtonProps =
+    stepName === 'openings'
+      ? { label: t('scan.finish'), onPress: finishRoom }
+      : {
+          icon: 'locate-outline',
+          label: t(`scan.marking.actions.${stepName}`),
+          onPress: () => applyResult(addMark(marks, aim)),
+        };
+
   return (
-    <>
+    <ControlPanel maxHeight="60%" footer={<Button {...mainAction} />}>
+      {!isLargeText && progress}
       <Text
         role={refusal ? 'alert' : 'status'}
         aria-live="polite"
@@ -79,15 +99,7 @@ export function MarkingControls({ controller, aim }: { controller: ScanControlle
           </View>
         ))}
       </View>
-      {stepName === 'openings' ? (
-        <Button label={t('scan.finish')} onPress={finishRoom} />
-      ) : (
-        <Button
-          icon="locate-outline"
-          label={t(`scan.marking.actions.${stepName}`)}
-          onPress={() => applyResult(addMark(marks, aim))}
-        />
-      )}
-    </>
+      {isLargeText && progress}
+    </ControlPanel>
   );
 }

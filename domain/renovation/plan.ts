@@ -18,11 +18,11 @@ export type RenovationPlan = { areaM2: number } & (
   | { kind: 'windows'; windowAreasM2: number[]; runs: WallRun[] }
 );
 
-/** Shorter pieces are the ends of a wall beside a neighbour, not outer walls. */
+/** A shorter part of a wall is its end beside a neighbour. A whole wall, such as an edge of a curve, may be shorter. */
 const MINIMUM_OUTER_RUN_M = 0.35;
 
 export function isOuterRun(run: WallRun): boolean {
-  return run.behind === 'outdoors' && getSpanLength(run) >= MINIMUM_OUTER_RUN_M;
+  return run.behind === 'outdoors' && getSpanLength(run) >= Math.min(MINIMUM_OUTER_RUN_M, run.wall.lengthM);
 }
 
 function sumNumbers(values: number[]): number {

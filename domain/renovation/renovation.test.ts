@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { createWallFootprint, getOpeningZones, isFootprintFree } from '@/domain/furniture/freeSpace';
 import { doFootprintsOverlap, isItemInsideRoom } from '@/domain/furniture/placement';
-import { convertToFloorPoint, getSpanLength } from '@/domain/geometry';
+import { convertToFloorPoint, getSpanLength, rotatePoint } from '@/domain/geometry';
 import { buildDoor, buildSceneRoom, buildWindow } from '@/test/support/sceneFactories';
 
 import { estimateCost, getIdeaTotals } from './costs';
@@ -21,6 +21,11 @@ function getFootprints(plan) {
 
 test('insulation covers the outer walls less their openings', () => {
   expect(planRenovation('insulation', room, [rightNeighbor]).areaM2).toBeCloseTo(11 * 2.5 - 1.44 - 1.6);
+});
+
+test('insulation covers a curved wall', () => {
+  const floorPolygon = Array.from({ length: 60 }, (_, index) => rotatePoint({ x: 2, y: 0 }, index * 6));
+  expect(planRenovation('insulation', buildSceneRoom({ floorPolygon }), []).areaM2).toBeCloseTo(4 * Math.PI * 2.5, 1);
 });
 
 test('a room between four others has nothing to insulate', () => {

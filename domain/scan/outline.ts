@@ -48,10 +48,16 @@ export function hasCrossingEdges(polygon: Polygon): boolean {
 /** Removes repeated corners, and those where RoomPlan has split a straight wall. */
 export function removeStraightCorners(polygon: Polygon): Point[] {
   const corners: Point[] = [];
+  let removedCorners: Point[] = [];
   polygon.forEach((corner, index) => {
     const start = corners.at(-1) ?? polygon.at(-1) ?? corner;
     const end = polygon[index + 1] ?? corners[0] ?? corner;
-    if (getDistanceToSegment(corner, { start, end }) >= STRAIGHTNESS_TOLERANCE_M) corners.push(corner);
+    // Testing the corners removed since `start` too keeps a finely divided curve from flattening.
+    removedCorners.push(corner);
+    if (removedCorners.some((other) => getDistanceToSegment(other, { start, end }) >= STRAIGHTNESS_TOLERANCE_M)) {
+      corners.push(corner);
+      removedCorners = [];
+    }
   });
   return corners;
 }

@@ -130,6 +130,12 @@ test('a straight wall that the floor splits is one wall', () => {
   expect(parseCapture({ ...lShape, outline }).floorPolygon).toHaveLength(6);
 });
 
+test('a finely divided curve keeps its area', () => {
+  const arc = Array.from({ length: 301 }, (_, index) => rotatePoint({ x: -4, y: 0 }, (180 * index) / 300));
+  const capture = createSyntheticRoom([...arc.map(({ x, y }) => [x, y]), [4, 4], [-4, 4]]);
+  expect(parseCapture(capture).areaM2).toBeCloseTo(32 + 8 * Math.PI, 1);
+});
+
 test('a window in a curved wall keeps its width', () => {
   const arc = Array.from({ length: 33 }, (_, index) => rotatePoint({ x: -2, y: 0 }, (180 * index) / 32));
   const corners = [...arc.map(({ x, y }) => [x, y]), [2, 4], [-2, 4]];

@@ -46,3 +46,15 @@ test('a door pierces both faces of a thick inner wall', () => {
   const runs = layOutWalls([{ ...left, innerWalls, openings: [buildDoor(4, 2, 1.5)] }]);
   expect(runs.map((run) => run.openings.length)).toEqual([0, 0, 0, 0, 1, 1]);
 });
+
+test('an oblique wall that would hide its own room stays cut', () => {
+  const floorPolygon = [
+    [0, 0],
+    [3.6, 0],
+    [3.6, 5.2],
+    [5.4, 6.4],
+    [4.1, 8.3],
+    [0, 8.3],
+  ].map(([x, y]) => ({ x, y }));
+  expect(layOutWalls([{ ...left, floorPolygon }])[2].canStand).toBe(false);
+});

@@ -48,6 +48,8 @@ const OCCLUSION_PROBES = [
   { distanceM: 1.6, degrees: 0 },
   { distanceM: 2, degrees: -50 },
   { distanceM: 2, degrees: 50 },
+  { distanceM: 2, degrees: -70 },
+  { distanceM: 2, degrees: 70 },
 ];
 const NEIGHBORHOOD_M = 2;
 const CORNER_TOLERANCE_M = 0.01;

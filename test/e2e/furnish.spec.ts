@@ -114,6 +114,7 @@ test('an idea is priced from the room, edited on the list and shown in the Timel
 
   await pressButton(page, /New kitchen/);
   await fillField(page, 'Cost', '12,500');
+  await expect(getButton(page, 'See it in 3D')).toBeDisabled();
   await page.getByRole('radio', { name: 'Planned' }).click();
   await pressButton(page, 'Save');
   await expect(getButton(page, /New kitchen.*£12,500/)).toBeVisible();

@@ -49,6 +49,9 @@ test('arranging', async ({ page, capture }) => {
   await startDemo(page);
   await pressButton(page, 'Arrange rooms');
   await capture('arrange');
+  await pressButton(page, 'Zoom in');
+  await capture('arrange-zoomed');
+  await pressButton(page, 'Zoom out');
   await pressButton(page, 'Ground');
   await page.getByRole('radio', { name: 'First floor' }).click();
   await pressButton(page, /^Turn .* by 15 degrees$/);
