@@ -39,16 +39,41 @@ describe('receipts', () => {
     ['a Spanish invoice', 'Base imponible 82,64 | IVA 21% 17,36 | Total factura 100,00 €', 100],
     ['Spanish cash', 'TOTAL (IVA incluido) 8,45 | Efectivo 10,00 | Cambio 1,55', 8.45],
     ['a date on the total line', 'Total 19.99 12.03.2024', 19.99],
+    ['the included tax in parentheses', 'Total: £45.00 (incl. VAT £7.50)', 45],
+    ['the included tax after the total', 'Summe 1 190,00 € inkl. 190,00 € MwSt', 1190],
+    ['the included tax before the total', 'Total incl. £7.50 VAT £45.00', 45],
+    ['a converted amount', 'Total €100.00 (£116.20)', 100],
+    ['"with" before the tax', 'Gesamt mit MwSt 119,00', 119],
+    ['the balance of a gift card', 'Total due 120.00 | Gift card balance 500.00', 120],
+    ['cashback', 'Total 12.00 | Cashback 20.00 | Visa 32.00', 12],
+    ['a higher amount for late payment', 'Total 100.00 | Late fee 10.00 | Amount due after 30 days 110.00', 100],
+    ['a total quantity', 'Total kWh 350.00 | Total £95.20', 95.2],
+    ['several space-separated digit groups', 'Total 1 234 567,00', 1234567],
+    ['Indian grouping', 'Total 1,23,456.00', 123456],
+    ['letter spacing', 'S U M M E 45,00', 45],
+    ["the currency's name below the label", 'Total | 45,00 Euro', 45],
   ])('the total is found with %s', (_name, text, expected) => {
     expect(extractFromPasses(text).value).toBe(expected);
   });
 
-  test('a refund gives no amount', () => {
-    expect(extractFromPasses('Total -20.00 | Card -20.00').value).toBeUndefined();
+  test.each([
+    'Total -20.00 | Card -20.00',
+    'Total -€ 20,00',
+    'Total (20.00)',
+    'Total 20.00 CR',
+    'Total refund £20.00 | Visa 20.00',
+  ])('the refund %j gives no amount', (text) => {
+    expect(extractFromPasses(text).value).toBeUndefined();
   });
 
-  test('a text layer may state a total without decimals', () => {
-    expect(extractFromTextLayer('Total £1,250').value).toBe(1250);
+  test.each([
+    ['Total £1,250', 1250],
+    ['Total € 1 250', 1250],
+    ["Total CHF 1'250", 1250],
+    ['Total 450 kr.', 450],
+    ['Total 45,5 €', 45.5],
+  ])('a text layer may state a total with fewer than two decimals: %j', (text, expected) => {
+    expect(extractFromTextLayer(text).value).toBe(expected);
   });
 });
 

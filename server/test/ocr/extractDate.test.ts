@@ -23,6 +23,16 @@ test.each([
   ['nl-NL', '3-4-2024', '2024-04-03'],
   ['fr-FR', 'le 1er août 2024 à 10h15', '2024-08-01'],
   ['es-ES', '3 de diciembre de 2024', '2024-12-03'],
+  ['es-ES', '1.º de setiembre de 2024', '2024-09-01'],
+  ['en-GB', '3rd of April 2024', '2024-04-03'],
+  ['en-GB', '2024/4/3', '2024-04-03'],
+  ['en-GB', '2024-Apr-03', '2024-04-03'],
+  ['en-US', 'Wed Apr 3 10:15:00 2024', '2024-04-03'],
+  ['de-DE', '03.04.24/10:15', '2024-04-03'],
+  ['de-DE', '10:15-03.04.2024', '2024-04-03'],
+  ['sv-SE', '24-04-03', '2024-04-03'],
+  ['sv-SE', '03.04.24', '2024-04-03'],
+  ['en-CA', '04/28/24', '2024-04-28'],
 ])('in %s, "%s" is %s', (locale, text, expected) => {
   expect(extractFromPasses(locale, text)).toBe(expected);
 });
@@ -35,8 +45,23 @@ test.each([
   ['nl-NL', 'Vervaldatum 02-05-2024\nFactuurdatum 03-04-2024'],
   ['fr-FR', "Date d'échéance 02/05/2024\nDate 03/04/2024"],
   ['es-ES', 'Fecha de vencimiento 02/05/2024\nFecha 03/04/2024'],
+  ['en-GB', 'Date of birth 01/02/1995\nDate 03/04/2024'],
+  ['en-GB', 'Sort code 20-04-15\n3 April 2024'],
+  ['en-GB', 'Printed 10/06/2024 09:00\nDate of purchase 03/04/2024'],
+  ['en-GB', 'Period 1 Jan 2024 to 31 Mar 2024\n03/04/2024'],
+  ['de-DE', 'Zeitraum 01.01.2024 - 31.03.2024\n03.04.2024'],
 ])('in %s, the purchase date is preferred in %j', (locale, text) => {
   expect(extractFromPasses(locale, text)).toBe('2024-04-03');
+});
+
+test.each([
+  'Served by Anna 03/04/2024',
+  'Delivery address  Date: 03/04/2024',
+  'Leverancier Acme 03-04-2024',
+  'Rechnungs- und Lieferdatum 03.04.2024',
+  'Restaurantes Sol 03/04/2024',
+])('%j is not taken for a due date or a delivery date', (text) => {
+  expect(extractFromPasses('en-GB', text)).toBe('2024-04-03');
 });
 
 test.each([

@@ -12,6 +12,7 @@ const EVIDENCE_WEIGHTS: Record<Evidence, number> = {
   itemSum: 1.5,
   taxSplit: 1,
   superseded: -5,
+  refund: -5,
 };
 const ARITHMETIC_EVIDENCE: Evidence[] = ['change', 'sum', 'itemSum', 'taxSplit'];
 /** Passes read the same pixels, so a repeated observation counts for less than the first. */

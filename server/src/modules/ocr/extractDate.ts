@@ -1,21 +1,23 @@
 import type { RecognizedText } from '../../adapters/textRecognizer.js';
 import { selectCandidate, type FieldResult } from './candidateSelection.js';
-import { findDates, getDateOrder, type DateOrder } from './dateParsing.js';
+import { findDates, getDateOrder, type DateContext, type DateMatch } from './dateParsing.js';
 import { normalizeText } from './receiptKeywords.js';
 
 const OTHER_DATE_LABEL = new RegExp(
   [
-    '\\bdue\\b|until|valid|expir|\\bexp\\b|\\bby\\b|before|return|warranty|deliver|period|since|\\bnext\\b',
-    'fallig|\\bbis\\b|gultig|liefer|leistungs|zeitraum|zahlungsziel|garantie|\\bseit\\b',
-    'verval|geldig|t/m|\\btot\\b|lever|uiterlijk|\\bvoor\\b',
-    'echeance|jusqu|valable|livraison|limite|avant',
-    'venc|hasta|caduc|entrega|antes',
+    '\\bdue\\b|until|valid|expir|\\bexp\\b|\\bby\\W*(?:[a-z]+day\\W*)?$|before|return|warranty|deliver|period|since|\\bnext\\b',
+    'birth|geburt|geboorte|naissance|nacimiento|sort code|\\bversion',
+    'fallig|\\bbis\\b|gultig|liefer(?!ant)|leistungs|zeitraum|zahlungsziel|garantie|\\bseit\\b',
+    'verval|geldig|t/m|\\btot\\b|lever(?!ancier)|uiterlijk|\\bvoor\\b',
+    'echeance|jusqu|valable|livraison|limite\\b|\\bavant\\b',
+    'venc|hasta|caduc|entrega|\\bantes\\b',
   ].join('|'),
 );
 const ISSUE_DATE_LABEL =
-  /(?:invoice|issue|purchase|receipt|bill) date|date (?:of issue|issued|paid|de (?:la )?factur|d'emission|d'achat)|(?:rechnungs|beleg|kauf|factuur|aankoop)datum|fecha (?:de )?(?:la )?(?:factura|emision|compra|expedicion)/;
+  /(?:invoice|issue|purchase|receipt|bill) date|date (?:of (?:issue|invoice|purchase|sale)|issued|paid|de (?:la )?factur|d'emission|d'achat)|(?:rechnungs|beleg|kauf|factuur|aankoop)(?:datum|-\W*(?:und |en )?[a-z]+datum)|fecha (?:de )?(?:la )?(?:factura|emision|compra|expedicion)/;
 const DATE_LABEL = /date|datum|fecha/;
 const TIME = /\d ?[:h] ?\d\d/;
+const RANGE_SEPARATOR = /^ *(?:-|to|au|al?) *$/;
 const MIN_YEAR = 1990;
 const MILLISECONDS_PER_DAY = 86_400_000;
 
@@ -25,19 +27,33 @@ function scoreLabel(label: string, line: string): number {
   return DATE_LABEL.test(label) || TIME.test(line) ? 2 : 1;
 }
 
-function scorePass(text: string, order: DateOrder, latestDate: string): Map<string, number> {
+/** Returns the text that precedes each date. The end of a range has the prefix of its start. */
+function listPrefixes(line: string, matches: DateMatch[]): string[] {
+  const prefixes: string[] = [];
+  for (const [matchIndex, { index }] of matches.entries()) {
+    const text = line.slice(matches[matchIndex - 1]?.endIndex ?? 0, index);
+    // A date label in a column of its own is not qualified by the column before it.
+    const lastCell = text.trim().split(/ {2,}/).at(-1) ?? '';
+    if (RANGE_SEPARATOR.test(text)) prefixes.push(prefixes.at(-1) ?? '');
+    else prefixes.push(DATE_LABEL.test(lastCell) ? lastCell : text);
+  }
+  return prefixes;
+}
+
+function scorePass(text: string, context: DateContext): Map<string, number> {
   const scores = new Map<string, number>();
   const lines = normalizeText(text).split('\n');
   for (const [lineIndex, line] of lines.entries()) {
-    const matches = findDates(line, order);
+    const matches = findDates(line, context);
+    const prefixes = listPrefixes(line, matches);
     const previous = lines[lineIndex - 1] ?? '';
     // In a table the labels stand in the row above, in the order of their dates.
     const headings = /\d/.test(previous)
       ? []
       : previous.split(/ {2,}/).filter((cell) => DATE_LABEL.test(cell) || OTHER_DATE_LABEL.test(cell));
-    for (const [matchIndex, { date, index, isOrderUnexpected }] of matches.entries()) {
-      if (date > latestDate || Number(date.slice(0, 4)) < MIN_YEAR) continue;
-      const prefix = line.slice(matches[matchIndex - 1]?.index ?? 0, index);
+    for (const [matchIndex, { date, isOrderUnexpected }] of matches.entries()) {
+      if (date > context.latestDate || Number(date.slice(0, 4)) < MIN_YEAR) continue;
+      const prefix = prefixes[matchIndex] ?? '';
       const label = /[a-z]{3}/.test(prefix) ? prefix : (headings[matchIndex] ?? '');
       const score = scoreLabel(label, line) * (isOrderUnexpected ? 0.6 : 1);
       const earlierScore = scores.get(date);
@@ -56,7 +72,8 @@ export function extractDate(passes: RecognizedText[], locale: string, now: Date)
   const latestDate = new Date(now.getTime() + MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
   const scores = new Map<string, number>();
   for (const { text } of passes) {
-    for (const [date, score] of scorePass(text, order, latestDate)) scores.set(date, (scores.get(date) ?? 0) + score);
+    for (const [date, score] of scorePass(text, { order, latestDate }))
+      scores.set(date, (scores.get(date) ?? 0) + score);
   }
   // No arithmetic verifies a date, so confidence takes two passes that agree.
   const result = selectCandidate(scores, { minScore: 0.9, minMargin: 0.5 * passes.length, confidentMargin: 3 });

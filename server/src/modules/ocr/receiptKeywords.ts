@@ -1,5 +1,6 @@
 export type LineRole =
   | 'ignored'
+  | 'refund'
   | 'change'
   | 'discount'
   | 'rounding'
@@ -22,13 +23,14 @@ export function normalizeText(text: string): string {
     .replace(/[‐-―−]/g, '-');
 }
 
-/** Each argument lists the alternatives of one language. */
+/** Each argument lists alternatives, usually those of one language. */
 function matchWords(...alternatives: string[]): RegExp {
   return new RegExp(`(?<![a-z])(?:${alternatives.join('|')})(?![a-z])`);
 }
 
 const TAX =
   'vat|tax(?:es|e)?|[ghp]st|m[wu]st|ust|(?:mehrwert|umsatz)?steuer|btw|t\\.?v\\.?a|i\\.?v\\.?a|igic|impuestos?';
+const TAX_PATTERN = matchWords(TAX);
 // Recognition often loses a row's first letter or confuses t, l, i and 1.
 const TOTAL =
   '[a-z]?[tl1i7]?[o0][tl1i7]a{1,2}[l1i]e?|t[o0]ta?l?|t[o0]t[a-z]l|ttl|[s5]u[mn]{2,3}e|gesamt|importe|montant';
@@ -36,16 +38,22 @@ const TOTAL =
 const AMOUNT_DUE =
   'due|balance|payable|to pay|zu ?(?:be)?zahlen[a-z]*|zahlbetrag|te (?:betalen|voldoen)|a (?:payer|regler|pagar)';
 
+const REFUND = 'refund(?:ed)?|gutschrift|erstattung|terugbetaling|remboursement|rembourse|reembolso';
+
 /** The first matching pattern gives a line's role, so qualified totals precede the plain one. */
 const ROLE_PATTERNS: [LineRole, RegExp][] = [
   [
     'ignored',
-    matchWords('suggest[a-z]*|points?|punkte|punten|puntos|per (?:head|person|guest)|average|previous|qty|quantity'),
+    matchWords(
+      'suggest[a-z]*|points?|punkte|punten|puntos|per (?:head|person|guest)|average|previous|qty|quantity',
+      '(?:card|voucher|remaining|available) balance|if paid after|after (?:\\d+ days|(?:the )?due date)',
+    ),
   ],
+  ['refund', matchWords(`(?:${REFUND}) (?:${TOTAL}|amount|due)|(?:${TOTAL}|amount) (?:${REFUND})|erstattungsbetrag`)],
   [
     'change',
     matchWords(
-      'cha?nge|r[a-z]{1,3}ck ?gel ?d|zuruck|wechselgeld|wisselgeld|terug|retour|rendue?|monnaie|cambio|devolucion|devolver|vuelta',
+      'cha?nge|cash ?back|r[a-z]{1,3}ck ?gel ?d|zuruck|wechselgeld|wisselgeld|terug|retour|rendue?|monnaie|cambio|devolucion|devolver|vuelta',
     ),
   ],
   ['finalTotal', matchWords(`(?:${TOTAL}) (?:after|nach|na|apres|tras)`)],
@@ -63,7 +71,7 @@ const ROLE_PATTERNS: [LineRole, RegExp][] = [
   [
     'finalTotal',
     matchWords(
-      `(?:${TOTAL}|${AMOUNT_DUE}|amount|[a-z]*betrag|[a-z]*summe|[a-z]*bedrag)\\W.{0,12}\\b(?:in[ck]l?|in[ck]lu[a-z]+|con iva)`,
+      `(?:${TOTAL}|${AMOUNT_DUE}|amount|[a-z]*betrag|[a-z]*summe|[a-z]*bedrag)\\W.{0,12}\\b(?:in[ck]l?|in[ck]lu[a-z]+|(?:with|mit|met|avec|con) (?:${TAX}))`,
     ),
   ],
   [
@@ -75,7 +83,7 @@ const ROLE_PATTERNS: [LineRole, RegExp][] = [
     ),
   ],
   ['finalTotal', matchWords('t\\.?t\\.?c|tvac')],
-  ['tax', matchWords(TAX)],
+  ['tax', TAX_PATTERN],
   [
     'surcharge',
     matchWords(
@@ -103,10 +111,18 @@ const ROLE_PATTERNS: [LineRole, RegExp][] = [
   ],
 ];
 
-const ITEM_COUNT_PATTERN = /(?:total|totaal) (?:items?|articles?|artikel|articulos|weight)/;
+const QUANTITY_TOTAL = matchWords(
+  '(?:total|totaal|summe|gesamt) (?:items?|articles?|artikel|articulos|weight|volume|units|usage|hours|stunden|uren|heures|horas|lit(?:re|er|ro)s?|gallons|kwh|kg|km|miles|m[23])',
+);
+const SPACED_LETTERS = /(?<![a-z])(?:[a-z] ){4,}[a-z](?![a-z])/g;
+
+export function hasTaxKeyword(text: string): boolean {
+  return TAX_PATTERN.test(text);
+}
 
 /** Classifies a normalized line. Returns null for a line without a keyword, such as an item. */
 export function classifyLine(line: string): LineRole | null {
-  if (ITEM_COUNT_PATTERN.test(line)) return 'ignored';
-  return ROLE_PATTERNS.find(([, pattern]) => pattern.test(line))?.[0] ?? null;
+  const text = line.replace(SPACED_LETTERS, (letters) => letters.replaceAll(' ', ''));
+  if (QUANTITY_TOTAL.test(text)) return 'ignored';
+  return ROLE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
 }

@@ -2,7 +2,8 @@ import { isTotalRole, type AmountLine } from './amountLines.js';
 import type { LineRole } from './receiptKeywords.js';
 
 /** Independent reasons to take an amount for the total. */
-export type Evidence = 'label' | 'weakLabel' | 'payment' | 'change' | 'sum' | 'itemSum' | 'taxSplit' | 'superseded';
+export type Evidence =
+  'label' | 'weakLabel' | 'payment' | 'change' | 'sum' | 'itemSum' | 'taxSplit' | 'superseded' | 'refund';
 
 export type EvidenceByAmount = Map<number, Set<Evidence>>;
 
@@ -122,6 +123,7 @@ export function collectTotalEvidence(lines: AmountLine[]): EvidenceByAmount {
   addEvidence('label', [largest]);
   addEvidence('weakLabel', getAmounts(totals));
   addEvidence('superseded', superseded);
+  addEvidence('refund', getAmounts(filterByRole(lines, 'refund')));
   if (totals.length === 0 && filterByRole(lines, 'tax', 'surcharge').length === 0)
     addEvidence('weakLabel', getAmounts(filterByRole(lines, 'subtotal')));
 
