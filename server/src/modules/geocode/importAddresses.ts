@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.js';
 import { hashText } from '../../hash.js';
 import { houseNumbers, streets } from './tables.js';
-import { listSpellings, splitTokens } from './tokens.js';
+import { getHouseNumberKey, joinAdjacentTokens, listSpellings, replaceWithDigraphs, splitTokens } from './tokens.js';
 
 const BATCH_SIZE = 5000;
 
@@ -31,8 +31,12 @@ function getStreetId({ street, city, region, postcode, lat, lon }: Address): str
 
 function buildStreetRow(id: string, address: Address, countryCode: string | null): object {
   const { street, city, region, postcode, lat, lon } = address;
-  const tokens = [...splitTokens(`${street} ${city} ${region} ${postcode}`), splitTokens(postcode).join('')];
-  const lexemes = new Set(tokens.filter(Boolean).flatMap(listSpellings));
+  const text = `${street} ${city} ${region} ${postcode}`;
+  const tokens = [
+    ...[text, replaceWithDigraphs(text), text.replaceAll(/['’]/g, ' ')].flatMap(splitTokens),
+    ...[street, postcode].map(splitTokens).flatMap(joinAdjacentTokens),
+  ];
+  const lexemes = new Set(tokens.flatMap(listSpellings));
   return {
     id,
     name: street,
@@ -54,7 +58,7 @@ async function insertBatch(database: Queryable, addresses: Address[], countryCod
     const { number, lat, lon } = address;
     const streetId = getStreetId(address);
     if (!streetRows.has(streetId)) streetRows.set(streetId, buildStreetRow(streetId, address, countryCode));
-    const searchKey = splitTokens(number).join('');
+    const searchKey = getHouseNumberKey(number);
     return searchKey === '' ? [] : [{ street_id: streetId, search_key: searchKey, number, lat, lon }];
   });
   const { rowCount } = await database.execute(sql`

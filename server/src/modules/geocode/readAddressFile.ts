@@ -28,15 +28,18 @@ function defineCoordinate(maxDegrees: number): z.ZodType<number> {
     .pipe(z.number().min(-maxDegrees).max(maxDegrees));
 }
 
-const addressSchema = z.object({
-  number: fieldSchema,
-  street: fieldSchema.refine((street) => street !== ''),
-  city: fieldSchema,
-  region: fieldSchema,
-  postcode: fieldSchema,
-  lat: defineCoordinate(90),
-  lon: defineCoordinate(180),
-});
+/** Sources write 0, 0 for unknown coordinates. */
+const addressSchema = z
+  .object({
+    number: fieldSchema,
+    street: fieldSchema.refine((street) => street !== ''),
+    city: fieldSchema,
+    region: fieldSchema,
+    postcode: fieldSchema,
+    lat: defineCoordinate(90),
+    lon: defineCoordinate(180),
+  })
+  .refine(({ lat, lon }) => lat !== 0 || lon !== 0);
 
 const featureSchema = z.object({
   type: z.literal('Feature'),
@@ -49,7 +52,7 @@ function readHeader(header: string[]): string[] {
   const missingColumns = REQUIRED_COLUMNS.filter((name) => !columns.includes(name));
   if (missingColumns.length === 0) return columns;
   throw new Error(
-    `The first line must be a comma-separated header; it lacks ${missingColumns.join(', ').toUpperCase()}`,
+    `The first line must be a header, separated by commas, semicolons or tabs; it lacks ${missingColumns.join(', ').toUpperCase()}`,
   );
 }
 
@@ -72,13 +75,22 @@ const LINE_OPTIONS = {
   trim: true,
 } satisfies Options;
 
-async function* readCsvRows(text: Readable): AsyncGenerator<object> {
-  yield* text.compose<Duplex>(parse({ ...LINE_OPTIONS, columns: readHeader, relax_quotes: true }));
+/** The file's first comma, semicolon or tab is the header's, whereas a row can contain a decimal comma. */
+async function readDelimiter(filePath: string): Promise<string> {
+  for await (const chunk of openText(filePath)) return /[,;\t]/.exec(chunk)?.[0] ?? ',';
+  return ',';
 }
 
-async function* readGeoJsonRows(text: Readable): AsyncGenerator<object> {
+async function* readCsvRows(filePath: string): AsyncGenerator<object> {
+  const options = { ...LINE_OPTIONS, delimiter: await readDelimiter(filePath), relax_quotes: true };
+  yield* openText(filePath).compose<Duplex>(parse({ ...options, columns: readHeader }));
+}
+
+async function* readGeoJsonRows(filePath: string): AsyncGenerator<object> {
   // Unlike readline, the parser bounds the length of a line.
-  const lines = text.compose<Duplex>(parse({ ...LINE_OPTIONS, delimiter: '\0', quote: false, info: true }));
+  const lines = openText(filePath).compose<Duplex>(
+    parse({ ...LINE_OPTIONS, delimiter: '\0', quote: false, info: true }),
+  );
   for await (const { record, info } of lines) {
     let row: object;
     try {
@@ -97,5 +109,5 @@ export async function* readAddressFile(filePath: string): AsyncGenerator<Address
   const extension = /\.(csv|geojsonl?|ndjson)(\.gz)?$/i.exec(filePath)?.[1]?.toLowerCase();
   if (!extension) throw new Error('The file name must end in .csv or .geojson, optionally followed by .gz');
   const readRows = extension === 'csv' ? readCsvRows : readGeoJsonRows;
-  for await (const row of readRows(openText(filePath))) yield addressSchema.safeParse(row).data;
+  for await (const row of readRows(filePath)) yield addressSchema.safeParse(row).data;
 }

@@ -1,25 +1,21 @@
 import { sql } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/database.js';
+import { listAreaTokens, listCountryNames } from './areaNames.js';
 import type { GeocodeResult } from './schemas.js';
 import { towns } from './tables.js';
 import { splitTokens } from './tokens.js';
+import { listTownReadings, type TownReading } from './townReadings.js';
 
-const MAX_NAME_WORDS = 6;
 const MAX_CANDIDATES = 100;
-const COUNTRY_NAMES = new Intl.DisplayNames('en', { type: 'region' });
-const COUNTRY_ALIASES: Record<string, string> = { GB: 'UK', US: 'USA' };
-/** Towns with these names exist, but without a comma before it the word is part of the street. */
-const STREET_WORDS = new Set(['street', 'lane', 'park', 'green', 'hill', 'grove', 'close', 'court', 'place', 'ave']);
+/** Appended to a key, these give the last key of the range. A space sorts before every other character of a key. */
+const UPPER_BOUND_SUFFIXES = { none: '', words: ' \u{10FFFF}', letters: '\u{10FFFF}' };
 
 type Town = typeof towns.$inferSelect;
 
-/** One way to read the query: `street`, then the town's name, then `qualifiers` such as the region or country. */
-interface Reading {
-  street: string;
-  townKey: string;
-  isPrefixAllowed: boolean;
-  qualifiers: string[];
+interface Candidate {
+  town: Town;
+  reading: TownReading;
 }
 
 export interface TownMatch {
@@ -27,52 +23,64 @@ export interface TownMatch {
   hasStreet: boolean;
 }
 
-function isPostcodePart(token: string): boolean {
-  return /\d/.test(token);
-}
-
-function listReadings(query: string): Reading[] {
-  const words = [...query.matchAll(/[^\s,]+/g)];
-  return words.flatMap((firstWord, start) => {
-    const precedingText = query.slice(0, firstWord.index);
-    const street = precedingText.replace(/[\s,]+$/, '').replaceAll(/\s+/g, ' ');
-    const startsSegment = start === 0 || /,[\s\d]*$/.test(precedingText);
-    if (start > 0 && !/\p{Letter}/u.test(street)) return [];
-
-    const tokensByWord = words.slice(start).map(([word]) => splitTokens(word));
-    return tokensByWord
-      .slice(0, MAX_NAME_WORDS)
-      .map((_tokens, index) => {
-        const townKey = tokensByWord
-          .slice(0, index + 1)
-          .flat()
-          .join(' ');
-        const followingTokens = tokensByWord.slice(index + 1).flat();
-        const isPrefixAllowed = startsSegment && followingTokens.length === 0 && townKey.length > 1;
-        return {
-          street,
-          townKey,
-          isPrefixAllowed,
-          qualifiers: followingTokens.filter((token) => !isPostcodePart(token)),
-        };
-      })
-      .filter(({ townKey }) => townKey !== '' && (startsSegment || !STREET_WORDS.has(townKey)));
+async function findCandidates(
+  database: Queryable,
+  readings: TownReading[],
+  countryCode: string | null,
+): Promise<Candidate[]> {
+  const lowerBounds = readings.map(({ townKey }) => townKey);
+  const upperBounds = readings.map(({ townKey, continuation }) => townKey + UPPER_BOUND_SUFFIXES[continuation]);
+  const { rows } = await database.execute<Town & { readingIndex: number }>(sql`
+    select reading.index::int - 1 as "readingIndex", town.search_key as "searchKey", town.name, town.region,
+      town.country_code as "countryCode", town.lat, town.lon
+    from unnest(${sql.param(lowerBounds)}::text[], ${sql.param(upperBounds)}::text[])
+      with ordinality as reading(lower_bound, upper_bound, index),
+    lateral (
+      select *, country_code is not distinct from ${countryCode} as is_preferred,
+        starts_with(search_key || ' ', lower_bound || ' ') as has_whole_words
+      from ${towns}
+      where search_key collate "C" between lower_bound and upper_bound
+      order by is_preferred desc, has_whole_words desc, length(search_key), search_key, country_code, region
+      limit ${MAX_CANDIDATES}
+    ) town
+    order by reading.index, has_whole_words desc, is_preferred desc, length(search_key), search_key, country_code, region`);
+  return rows.flatMap((town) => {
+    const reading = readings[town.readingIndex];
+    return reading ? [{ town, reading }] : [];
   });
 }
 
-function matchesQualifiers(town: Town, qualifiers: string[]): boolean {
-  const { region, countryCode } = town;
-  const tokens = splitTokens(
-    [region, COUNTRY_NAMES.of(countryCode), countryCode, COUNTRY_ALIASES[countryCode]].join(' '),
+/** Returns the candidates whose region or country matches every qualifier. Whole words rank above prefixes. */
+function filterByQualifiers(candidates: Candidate[]): Candidate[] {
+  const exactMatches: Candidate[] = [];
+  const prefixMatches: Candidate[] = [];
+  for (const candidate of candidates) {
+    const { qualifiers } = candidate.reading;
+    const tokens = qualifiers.length > 0 ? listAreaTokens(candidate.town.countryCode, candidate.town.region) : [];
+    if (qualifiers.every((qualifier) => tokens.includes(qualifier))) exactMatches.push(candidate);
+    else if (qualifiers.every((qualifier) => tokens.some((token) => token.startsWith(qualifier))))
+      prefixMatches.push(candidate);
+  }
+  // The earliest reading wins: "Leeds, England" is not a street in England, Arkansas.
+  const earliest = candidates.find(
+    (candidate) => exactMatches.includes(candidate) || prefixMatches.includes(candidate),
   );
-  return qualifiers.every((qualifier) => tokens.some((token) => token.startsWith(qualifier)));
+  return [...exactMatches, ...prefixMatches].filter(({ reading }) => reading.street === earliest?.reading.street);
 }
 
-function createMatch(town: Town, { street }: Reading): TownMatch {
+/** Returns the towns of `countryCode` in the last segment that names one, whatever follows it. */
+function filterByCountry(candidates: Candidate[], countryCode: string | null): Candidate[] {
+  const matches = candidates.filter(
+    ({ town, reading }) => town.countryCode === countryCode && reading.isWholeSegment && reading.qualifiers.length > 0,
+  );
+  return matches.filter(({ reading }) => reading === matches.at(-1)?.reading);
+}
+
+function createMatch({ town, reading: { street, endsInPostcode } }: Candidate): TownMatch {
   const { name, region, countryCode, lat, lon } = town;
-  // A postcode directly before the town, as in "Hauptstraße 5, 10115 Berlin", stays beside it.
-  const address = street === '' ? name : `${street}${/,\s*\d+$/.test(street) ? ' ' : ', '}${name}`;
-  const label = [address, region === name ? '' : region, COUNTRY_NAMES.of(countryCode)].filter(Boolean).join(', ');
+  const address = street === '' ? name : `${street}${endsInPostcode ? ' ' : ', '}${name}`;
+  const areaNames = region.split(', ').filter((areaName) => splitTokens(areaName).join() !== splitTokens(name).join());
+  const label = [address, ...areaNames, listCountryNames(countryCode)[0]].filter(Boolean).join(', ');
   return { result: { label, lat, lon, countryCode }, hasStreet: street !== '' };
 }
 
@@ -82,31 +90,12 @@ export async function searchTowns(
   query: string,
   countryCode: string | null,
 ): Promise<TownMatch[]> {
-  const readings = listReadings(query);
-  const lowerBounds = readings.map(({ townKey }) => townKey);
-  const upperBounds = readings.map(({ townKey, isPrefixAllowed }) =>
-    isPrefixAllowed ? `${townKey}\u{10FFFF}` : townKey,
+  const candidates = await findCandidates(database, listTownReadings(query), countryCode);
+  const matches = filterByQualifiers(candidates);
+  // Most counties are not in the index, and "Canterbury, Kent" is not a street in Kent, Ohio.
+  const isCountryCertain = matches.some(
+    ({ town, reading }) =>
+      (town.countryCode === countryCode && town.searchKey === reading.townKey) || reading.qualifiers.length > 0,
   );
-  const { rows } = await database.execute<Town & { readingIndex: number }>(sql`
-    select reading.index::int - 1 as "readingIndex", town.search_key as "searchKey", town.name, town.region,
-      town.country_code as "countryCode", town.lat, town.lon
-    from unnest(${sql.param(lowerBounds)}::text[], ${sql.param(upperBounds)}::text[])
-      with ordinality as reading(lower_bound, upper_bound, index),
-    lateral (
-      select *, country_code is not distinct from ${countryCode} as is_preferred, search_key = lower_bound as is_exact
-      from ${towns}
-      where search_key collate "C" between lower_bound and upper_bound
-      order by is_preferred desc, is_exact desc, length(search_key), search_key, country_code, region
-      limit ${MAX_CANDIDATES}
-    ) town
-    order by reading.index, is_exact desc, is_preferred desc, length(search_key), search_key, country_code, region`);
-
-  const matches = rows.flatMap((town) => {
-    const reading = readings[town.readingIndex];
-    return reading && matchesQualifiers(town, reading.qualifiers) ? [{ town, reading }] : [];
-  });
-  // The earliest reading wins: "Leeds, England" is not a street in England, Arkansas.
-  return matches
-    .filter(({ reading }) => reading.street === matches[0]?.reading.street)
-    .map(({ town, reading }) => createMatch(town, reading));
+  return [...(isCountryCertain ? [] : filterByCountry(candidates, countryCode)), ...matches].map(createMatch);
 }
