@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '@/config/theme';
 
@@ -18,7 +18,7 @@ export interface RowContentProps {
   tone?: Tone;
   /** Replaces the icon tile, for example with a thumbnail. */
   leading?: ReactNode;
-  /** Text at the end of the row, such as an amount. With large text it moves under the title, as `tag` does. */
+  /** Text at the end of the row, such as an amount. When long or large it moves under the title, with `tag`. */
   value?: string;
   tag?: ReactNode;
   /** An icon or indicator at the end of the row. */
@@ -26,6 +26,10 @@ export interface RowContentProps {
 }
 
 export const ROW_CLASS_NAME = 'min-h-row flex-row items-center gap-3 px-3.5 py-2.5';
+
+/** In points at the default text size. */
+const AVERAGE_CHARACTER_WIDTH = 9;
+const MAX_VALUE_WIDTH_FRACTION = 0.35;
 
 export function RowContent({
   title,
@@ -40,13 +44,12 @@ export function RowContent({
   trailing,
 }: RowContentProps): ReactElement {
   const { fontScale, isLargeText } = useFontScale();
+  const valueWidth = (value?.length ?? 0) * AVERAGE_CHARACTER_WIDTH * fontScale;
+  const isValueWide = valueWidth > useWindowDimensions().width * MAX_VALUE_WIDTH_FRACTION;
+  const isStacked = isLargeText || isValueWide;
   const details = (
     <>
-      {value ? (
-        <Text variant={isLargeText ? 'body' : 'row'} className={isLargeText ? '' : 'max-w-[55%] text-right'}>
-          {value}
-        </Text>
-      ) : null}
+      {value ? <Text variant={isStacked ? 'body' : 'row'}>{value}</Text> : null}
       {tag}
     </>
   );
@@ -67,9 +70,9 @@ export function RowContent({
             {subtitle}
           </Text>
         ) : null}
-        {isLargeText && (value || tag) ? <View className="items-start gap-1 pt-1">{details}</View> : null}
+        {isStacked && (value || tag) ? <View className="items-start gap-1 pt-1">{details}</View> : null}
       </View>
-      {!isLargeText && details}
+      {!isStacked && details}
       {trailing}
     </>
   );

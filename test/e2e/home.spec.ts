@@ -114,11 +114,12 @@ test('a room added offline appears on a second device after reconnecting, and so
 
 test('an expired session leads to Sign in and keeps the unsynced room', async ({ page, server }) => {
   const email = await createAccount(page, server);
+  await page.context().setOffline(true);
+  await addRoom(page, { name: 'Study' });
+  // Any earlier, the route could refuse the push of the new home, before the room exists.
   await page.route('**/sync/push', (route) =>
     route.fulfill({ status: 401, json: { code: 'unauthorized' }, headers: { 'access-control-allow-origin': '*' } }),
   );
-  await page.context().setOffline(true);
-  await addRoom(page, { name: 'Study' });
   await page.context().setOffline(false);
   await expect(page.getByText('Please sign in again')).toBeVisible();
   await page.unroute('**/sync/push');
