@@ -7,10 +7,12 @@ import { useLayoutSize } from '@/components/floorPlan/useLayoutSize';
 import { EmptyFloor } from '@/components/home/EmptyFloor';
 import { Backdrop } from '@/components/layout/Backdrop';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScreenToastOutlet } from '@/components/layout/ScreenToastOutlet';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { pointerStyles } from '@/components/ui/styles';
 import { getFloorLabel, getFloorName, listFloors } from '@/domain/rooms/floors';
 import { useArrangeActions } from '@/hooks/arrange/useArrangeActions';
 import { useFloorEditor } from '@/hooks/arrange/useFloorEditor';
@@ -97,6 +99,10 @@ export function ArrangeScreen({ initialRoomId }: { initialRoomId?: string }): Re
             onSelectOpening={setOpeningId}
           />
         )}
+        {/* Over the plan, which must keep its size during a drag. */}
+        <View className="absolute w-full" style={pointerStyles.boxNone}>
+          <ScreenToastOutlet layer="scene" />
+        </View>
       </View>
       {room && (
         <ControlPanel maxHeight={isShortScreen ? '34%' : undefined}>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { MOVE_BUTTONS } from '@/components/floorPlan/moveButtons';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Footnote } from '@/components/ui/Notice';
@@ -11,12 +12,6 @@ import type { Room } from '@/types/records';
 
 import { ControlGroup } from './ControlGroup';
 
-const MOVES = [
-  { name: 'left', icon: 'arrow-back', direction: { x: -1, y: 0 } },
-  { name: 'up', icon: 'arrow-up', direction: { x: 0, y: -1 } },
-  { name: 'down', icon: 'arrow-down', direction: { x: 0, y: 1 } },
-  { name: 'right', icon: 'arrow-forward', direction: { x: 1, y: 0 } },
-] as const;
 const TURN_ANGLES_DEG = [15, 90];
 
 interface RoomControlsProps {
@@ -31,7 +26,7 @@ export function RoomControls({ room, hasGuides, actions }: RoomControlsProps): R
     <>
       <View className="flex-row flex-wrap gap-2">
         <ControlGroup label={t('arrange.move')}>
-          {MOVES.map(({ name, icon, direction }) => (
+          {MOVE_BUTTONS.map(({ name, icon, direction }) => (
             <IconButton
               key={name}
               variant="plain"

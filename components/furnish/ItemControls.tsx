@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
+import { MOVE_BUTTONS } from '@/components/floorPlan/moveButtons';
 import { useBottomPadding } from '@/components/layout/useBottomPadding';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -15,12 +16,6 @@ import type { SceneItem } from '@/domain/scene/types';
 import { ROTATION_STEP_DEG } from '@/stores/itemDragController';
 
 const SIZE_STEP_M = 0.1;
-const MOVES = [
-  { name: 'left', icon: 'arrow-back', direction: { x: -1, y: 0 } },
-  { name: 'up', icon: 'arrow-up', direction: { x: 0, y: -1 } },
-  { name: 'down', icon: 'arrow-down', direction: { x: 0, y: 1 } },
-  { name: 'right', icon: 'arrow-forward', direction: { x: 1, y: 0 } },
-] as const;
 
 interface ItemControlsProps {
   item: SceneItem;
@@ -88,7 +83,7 @@ export function ItemControls({ onMove, onDone, ...stepper }: ItemControlsProps):
         <SizeStepper side="depthM" {...stepper} />
       </View>
       <View className="flex-row justify-between">
-        {MOVES.map(({ name, icon, direction }) => (
+        {MOVE_BUTTONS.map(({ name, icon, direction }) => (
           <IconButton key={name} icon={icon} label={t(`furnish.move.${name}`)} onPress={() => onMove(direction)} />
         ))}
         <View style={{ transform: [{ scaleX: -1 }] }}>

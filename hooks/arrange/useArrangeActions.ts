@@ -53,7 +53,8 @@ export function useArrangeActions({ applyEdit }: FloorEditor, guides: readonly R
 
   function offerMovingPast(roomId: string, direction: Point): void {
     const movePast = (): void => void moveRoom(roomId, (room, neighbors) => moveRoomPast(room, direction, neighbors));
-    showToast({ message: t('arrange.blocked'), action: { label: t('arrange.movePast'), onPress: movePast } });
+    const action = { label: t('arrange.movePast'), onPress: movePast };
+    showToast({ message: t('arrange.blocked'), action, isError: true });
   }
 
   return {

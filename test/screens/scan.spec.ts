@@ -49,6 +49,11 @@ test('arranging', async ({ page, capture }) => {
   await startDemo(page);
   await pressButton(page, 'Arrange rooms');
   await capture('arrange');
+  await page.getByRole('radio', { name: 'Study' }).click();
+  await pressButton(page, 'Move Study left');
+  await capture('arrange-blocked');
+  await page.getByRole('radio', { name: 'Living room' }).click();
+  await expect(page.getByRole('alert')).toBeHidden();
   await pressButton(page, 'Zoom in');
   await capture('arrange-zoomed');
   await pressButton(page, 'Zoom out');
