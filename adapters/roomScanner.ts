@@ -1,6 +1,6 @@
 import type { ComponentType, Ref } from 'react';
 
-import type { Aim } from '@/domain/scan/marks';
+import type { Aim } from '@/domain/scan/aim';
 import type { CaptureFailure } from '@/domain/scan/scanSession';
 
 export type ScanReadiness =

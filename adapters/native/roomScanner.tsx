@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import type { CaptureViewProps, RoomScanner, ScanReadiness } from '@/adapters/roomScanner';
+import { computeAim } from '@/domain/scan/aim';
 import { confirmDepthSensor, getSupport, requestInstall, RoomScanView } from '@/modules/room-scan';
 
 function NativeCaptureView({ ref, onSnapshot, onAim, onCoaching, onFailure }: CaptureViewProps): ReactElement | null {
@@ -12,7 +13,7 @@ function NativeCaptureView({ ref, onSnapshot, onAim, onCoaching, onFailure }: Ca
       ref={ref}
       style={StyleSheet.absoluteFill}
       onSnapshot={onSnapshot && (({ nativeEvent }) => onSnapshot(nativeEvent.json))}
-      onAim={onAim && (({ nativeEvent }) => onAim(nativeEvent.aim ?? null))}
+      onFrame={onAim && (({ nativeEvent }) => onAim(nativeEvent.frame ? computeAim(nativeEvent.frame) : null))}
       onCoaching={({ nativeEvent }) => onCoaching(nativeEvent.coaching)}
       onFailure={({ nativeEvent }) => onFailure(nativeEvent.reason)}
     />

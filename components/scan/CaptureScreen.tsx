@@ -9,7 +9,7 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import type { Aim } from '@/domain/scan/marks';
+import type { Aim } from '@/domain/scan/aim';
 import { getCurrentMarks } from '@/domain/scan/scanSession';
 import type { ScanController } from '@/hooks/scan/useScanSession';
 

@@ -7,14 +7,8 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useFontScale } from '@/components/ui/useFontScale';
-import {
-  addMark,
-  closeOutline,
-  type Aim,
-  type MarkingStep,
-  type MarkRefusal,
-  type MarkResult,
-} from '@/domain/scan/marks';
+import type { Aim } from '@/domain/scan/aim';
+import { addMark, closeOutline, type MarkingStep, type MarkRefusal, type MarkResult } from '@/domain/scan/marks';
 import { getCurrentMarks } from '@/domain/scan/scanSession';
 import type { ScanController } from '@/hooks/scan/useScanSession';
 import { useHaptics } from '@/hooks/useHaptics';

@@ -9,24 +9,9 @@ import {
 } from '@/domain/geometry';
 import type { OpeningKind } from '@/domain/rooms/openings';
 
+import type { Aim, Vector3 } from './aim';
 import { EMPTY_CAPTURE, type CapturedOpening, type RoomCapture } from './capture';
 import { doSegmentsCross, hasCrossingEdges } from './outline';
-
-/** AR session coordinates in metres, with y up. */
-export interface Vector3 {
-  x: number;
-  y: number;
-  z: number;
-}
-
-/** The ray through the reticle. */
-export interface Aim {
-  origin: Vector3;
-  direction: Vector3;
-  /** The surface that the depth sensor finds along the ray. */
-  hit?: Vector3;
-  floorElevationM?: number;
-}
 
 interface WallPoint {
   wallIndex: number;
