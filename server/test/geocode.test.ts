@@ -174,6 +174,11 @@ describe('import', () => {
     expect((await search(`${name} Straße 1`))[0]).toMatchObject({ label: `${name} Straße 1`, lat: 52.3, lon: 4.9 });
   });
 
+  it('skips the "sep=" line of a file for Excel', async () => {
+    await importFile('excel.csv', '\uFEFFsep=;\r\nLON;LAT;NUMBER;STREET\r\n4,9;52,3;1;Excel Straße\r\n');
+    expect((await search('Excel Straße 1'))[0]).toMatchObject({ label: 'Excel Straße 1', lat: 52.3, lon: 4.9 });
+  });
+
   it('skips a row with the coordinates 0, 0', async () => {
     expect((await importFile('zero.csv', buildCsv('0,0,1,Zero Road,,Testville,,,,,'))).skippedCount).toBe(1);
   });

@@ -75,14 +75,19 @@ const LINE_OPTIONS = {
   trim: true,
 } satisfies Options;
 
-/** The file's first comma, semicolon or tab is the header's, whereas a row can contain a decimal comma. */
-async function readDelimiter(filePath: string): Promise<string> {
-  for await (const chunk of openText(filePath)) return /[,;\t]/.exec(chunk)?.[0] ?? ',';
-  return ',';
+/**
+ * The file's first comma, semicolon or tab is the header's, whereas a row can contain a decimal comma. A file for Excel
+ * can name that delimiter in a line such as "sep=;" above the header.
+ */
+async function readCsvDialect(filePath: string): Promise<Options> {
+  for await (const chunk of openText(filePath)) {
+    return { delimiter: /[,;\t]/.exec(chunk)?.[0] ?? ',', from_line: /^sep=[,;\t]/i.test(chunk) ? 2 : 1 };
+  }
+  return {};
 }
 
 async function* readCsvRows(filePath: string): AsyncGenerator<object> {
-  const options = { ...LINE_OPTIONS, delimiter: await readDelimiter(filePath), relax_quotes: true };
+  const options = { ...LINE_OPTIONS, ...(await readCsvDialect(filePath)), relax_quotes: true };
   yield* openText(filePath).compose<Duplex>(parse({ ...options, columns: readHeader }));
 }
 
